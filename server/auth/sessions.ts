@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { Refusal } from '@/core/commands/refusal';
+import { DAY_MS, HOUR_MS } from '@/core/dates';
+import type { Session } from '@/core/users/credentials';
+import type { Database, Queryable } from '@/server/db/client';
+import { sessions } from '@/server/db/schema/auth';
+import { createToken, hashSecret } from './secrets';
+
+const TOKEN_LIFETIME_MS = HOUR_MS;
+const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+
+export interface Identity {
+  userId: string;
+  deviceId: string;
+}
+
+export async function createSession(
+  database: Queryable,
+  userId: string,
+  predecessor?: { id: string; deviceId: string }
+): Promise<Session> {
+  const session = { token: createToken(), refreshToken: createToken(), userId };
+  await database.insert(sessions).values({
+    id: randomUUID(),
+    userId,
+    deviceId: predecessor?.deviceId ?? randomUUID(),
+    predecessorId: predecessor?.id,
+    tokenHash: hashSecret(session.token),
+    tokenExpiresAt: Date.now() + TOKEN_LIFETIME_MS,
+    refreshTokenHash: hashSecret(session.refreshToken),
+    expiresAt: Date.now() + REFRESH_TOKEN_LIFETIME_MS,
+  });
+  return session;
+}
+
+/** Issues a successor. `refreshToken` stays valid until a successor is refreshed, so a lost reply can be retried. */
+export function refreshSession(database: Database, refreshToken: string): Promise<Session> {
+  return database.transaction(async (transaction) => {
+    const isValid = and(eq(sessions.refreshTokenHash, hashSecret(refreshToken)), gt(sessions.expiresAt, Date.now()));
+    const [candidate] = await transaction.select().from(sessions).where(isValid);
+    if (candidate) await lockSessions(transaction, candidate.userId);
+    const [current] = await transaction.select().from(sessions).where(isValid);
+    if (!current) throw new Refusal(401, 'Sign in again');
+
+    const isNotSuccessor = sql`${sessions.predecessorId} is distinct from ${current.id}`;
+    await transaction
+      .delete(sessions)
+      .where(and(eq(sessions.deviceId, current.deviceId), ne(sessions.id, current.id), isNotSuccessor));
+    return createSession(transaction, current.userId, current);
+  });
+}
+
+/** Serializes refresh and revocation, so that a refresh in progress cannot outlive a password change. */
+async function lockSessions(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`sessions:${userId}`}, 0))`);
+}
+
+export async function revokeDevice(database: Database, deviceId: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.deviceId, deviceId));
+}
+
+/** Signs out every device of the user except `keptDeviceId`. Must run in a transaction. */
+export async function revokeSessions(transaction: Queryable, userId: string, keptDeviceId?: string): Promise<void> {
+  await lockSessions(transaction, userId);
+  await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), keptDeviceId ? ne(sessions.deviceId, keptDeviceId) : undefined));
+}
+
+/** Returns a function that resolves an Authorization header to an identity, or throws a 401 `Refusal`. */
+export function createAuthenticator(database: Database): (authorization: string | undefined) => Promise<Identity> {
+  const selectIdentity = database
+    .select({ userId: sessions.userId, deviceId: sessions.deviceId })
+    .from(sessions)
+    .where(
+      and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.tokenExpiresAt, sql.placeholder('now')))
+    )
+    .prepare('select_identity');
+
+  return async (authorization) => {
+    const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+    const [identity] = token ? await selectIdentity.execute({ tokenHash: hashSecret(token), now: Date.now() }) : [];
+    if (!identity) throw new Refusal(401, 'Sign in again');
+    return identity;
+  };
+}

@@ -1,0 +1,28 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { attachmentParentTypeSchema } from '@/core/attachments/records';
+import { checkEnum, createBaseColumns } from '../columns';
+import { createScopeColumns, createScopeConstraints } from '../scopeColumns';
+import { users } from './users';
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    ...createBaseColumns(),
+    ...createScopeColumns(),
+    parentType: text().notNull(),
+    parentId: uuid().notNull(),
+    fileKey: text().notNull(),
+    fileName: text().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    uploadedBy: uuid().references(() => users.id),
+  },
+  (table) => [
+    ...createScopeConstraints(table),
+    index().on(table.parentId),
+    index().on(table.uploadedBy),
+    checkEnum(table.parentType, attachmentParentTypeSchema),
+  ]
+);
+
+export const attachmentTables = { attachment: attachments };

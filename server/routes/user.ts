@@ -1,0 +1,3 @@
+import type { Api, ServerContext } from '@/server/context';
+
+export function registerUserRoutes(_api: Api, _context: ServerContext): void {}
