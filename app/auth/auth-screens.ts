@@ -1,0 +1,10 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<AuthParams, Name>;

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupList } from '@/src/components/groups/GroupList';
+import { NewGroupSheet } from '@/src/components/groups/NewGroupSheet';
+import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
+import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+
+export function GroupsScreen(): ReactNode {
+  const { t } = useTranslation('groups');
+  const { openScreen } = useAppNavigation();
+  return (
+    <Screen
+      isHero
+      title={t('title')}
+      floatingAction={<FloatingButton label={t('newGroup')} onPress={() => showOverlay(<NewGroupSheet />)} />}
+    >
+      <ScreenScroll>
+        <GroupList />
+        <RowGroup>
+          <ListRow
+            icon="key-outline"
+            tone="neutral"
+            title={t('join.title')}
+            subtitle={t('join.description')}
+            hasChevron
+            onPress={() => openScreen('Join')}
+          />
+        </RowGroup>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isCurrentMember } from '@/core/teams/access';
+import type { Membership } from '@/core/teams/records';
+import { AddMemberSheet } from '@/src/components/members/AddMemberSheet';
+import { MemberRow } from '@/src/components/members/MemberRow';
+import {
+  Button,
+  confirmAction,
+  FloatingButton,
+  MissingRecordScreen,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Section,
+  showOverlay,
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/hooks/useAppNavigation';
+import { useCommand } from '@/src/hooks/useCommand';
+import { useTeam } from '@/src/hooks/useTeam';
+
+/** The members of a group or a business team. */
+export function MembersScreen({
+  route: {
+    params: { teamId },
+  },
+}: ScreenProps<'Members'>): ReactNode {
+  const { t } = useTranslation('members');
+  const { tryCommand } = useCommand();
+  const details = useTeam(teamId);
+  if (!details) return <MissingRecordScreen title={t('title')} />;
+
+  const { team, members, actor, canManage } = details;
+  const [currentMembers, formerMembers] = partition(members, isCurrentMember);
+  const renderRows = (list: Membership[]): ReactNode => (
+    <RowGroup>
+      {list.map((member) => (
+        <MemberRow key={member.id} member={member} details={details} />
+      ))}
+    </RowGroup>
+  );
+
+  async function leaveTeam(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('confirmLeave.title', { name: team.name }),
+        message: t('confirmLeave.message'),
+        confirmLabel: t('actions.leave'),
+        isDestructive: true,
+      })
+    ) {
+      await tryCommand('membership.leave', { teamId });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={team.name}
+      floatingAction={
+        canManage && (
+          <FloatingButton label={t('addPerson')} onPress={() => showOverlay(<AddMemberSheet teamId={teamId} />)} />
+        )
+      }
+    >
+      <ScreenScroll>
+        {renderRows(currentMembers)}
+        {formerMembers.length > 0 && <Section title={t('former')}>{renderRows(formerMembers)}</Section>}
+        {isCurrentMember(actor) && (
+          <Button variant="danger" icon="exit-outline" label={t('actions.leave')} onPress={leaveTeam} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+
+declare module '@/src/hooks/useAppNavigation' {
+  interface ScreenParams {
+    Insights: undefined;
+  }
+}
+
+export const insightScreens: ScreenRegistry = {};

@@ -1,0 +1,9 @@
+import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+
+declare module '@/src/hooks/useAppNavigation' {
+  interface ScreenParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationScreens: ScreenRegistry = {};

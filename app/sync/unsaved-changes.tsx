@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefusedEditCard } from '@/src/components/sync/RefusedEditCard';
+import { EmptyState, Screen, ScreenScroll } from '@/src/components/ui';
+import { useRefusedEdits } from '@/src/hooks/useSyncStatus';
+
+export function UnsavedChangesScreen(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { entries } = useRefusedEdits();
+  return (
+    <Screen title={t('unsaved.title')}>
+      <ScreenScroll>
+        {entries.map((entry) => (
+          <RefusedEditCard key={entry.mutation.id} entry={entry} />
+        ))}
+        {entries.length === 0 && (
+          <EmptyState icon="cloud-done-outline" title={t('unsaved.emptyTitle')} message={t('unsaved.emptyMessage')} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isCurrentMember } from '@/core/teams/access';
+import type { Membership } from '@/core/teams/records';
+import { Avatar, ListRow, showOverlay } from '@/src/components/ui';
+import { useIsPending } from '@/src/hooks/useRecordView';
+import type { TeamDetails } from '@/src/hooks/useTeam';
+import { useCurrentMinute } from '@/src/hooks/useToday';
+import { joinDetails } from '@/src/utils/format';
+import { MemberActionsSheet } from './MemberActionsSheet';
+
+export function MemberRow({
+  member,
+  details: { actor, canManage },
+}: {
+  member: Membership;
+  details: TeamDetails;
+}): ReactNode {
+  const { t } = useTranslation('members');
+  const now = useCurrentMinute();
+  const hasActions = canManage && member.role !== 'owner' && member.id !== actor.id;
+
+  function describeJoinStatus(): string | false {
+    if (member.inviteExpiresAt === null) return isCurrentMember(member) && member.userId === null && t('notJoined');
+    return member.inviteExpiresAt < now ? t('inviteExpired') : t('invited');
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={member.name} />}
+      title={member.id === actor.id ? t('ownName', { name: member.name }) : member.name}
+      subtitle={joinDetails(
+        isCurrentMember(member) && t(`roles.${member.role}`),
+        describeJoinStatus(),
+        member.invitedEmail
+      )}
+      isPending={useIsPending('membership', member.id)}
+      hasChevron={hasActions}
+      onPress={hasActions ? () => showOverlay(<MemberActionsSheet member={member} manager={actor} />) : undefined}
+    />
+  );
+}

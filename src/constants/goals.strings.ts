@@ -1,0 +1,1 @@
+export const goalStrings = {} as const;

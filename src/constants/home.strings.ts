@@ -1,0 +1,3 @@
+export const homeStrings = {
+  greeting: 'Hello, {{name}}',
+} as const;

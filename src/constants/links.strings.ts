@@ -1,0 +1,1 @@
+export const linkStrings = {} as const;

@@ -1,0 +1,63 @@
+import attempt from 'lodash/attempt';
+import sortBy from 'lodash/sortBy';
+import { z } from 'zod';
+import { mutationSchema } from '@/core/sync/protocol';
+import { listKeys, removeKeys, type KeyValueStorage } from './keyValueStorage';
+
+export const QUEUE_FORMAT_VERSION = 1;
+
+const queueEntrySchema = z.object({
+  formatVersion: z.literal(QUEUE_FORMAT_VERSION),
+  mutation: mutationSchema,
+  /** Strictly increasing within a queue, so it also gives the order. */
+  queuedAt: z.number(),
+  /** Set once the server has refused the mutation. It is then kept only so that the user's input is not lost. */
+  refusalMessage: z.string().nullable(),
+});
+export type QueueEntry = z.infer<typeof queueEntrySchema>;
+
+/** A user's unsent edits. Each has its own storage key, so two browser tabs never overwrite each other's. */
+export class MutationQueue {
+  private readonly entriesByKey = new Map<string, QueueEntry>();
+  private readonly prefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string
+  ) {
+    this.prefix = `queue:${userId}:`;
+  }
+
+  /** Reads the stored entries that this instance does not hold yet, and returns whether there were any. */
+  async loadNewEntries(): Promise<boolean> {
+    const previousCount = this.entriesByKey.size;
+    const newKeys = (await listKeys(this.storage, this.prefix)).filter((key) => !this.entriesByKey.has(key));
+    await Promise.all(
+      newKeys.map(async (key) => {
+        const entry = queueEntrySchema.safeParse(attempt(JSON.parse, await this.storage.getItem(key))).data;
+        if (entry) this.entriesByKey.set(key, entry);
+      })
+    );
+    return this.entriesByKey.size > previousCount;
+  }
+
+  listEntries(): QueueEntry[] {
+    return sortBy([...this.entriesByKey.values()], 'queuedAt');
+  }
+
+  listPendingEntries(): QueueEntry[] {
+    return this.listEntries().filter(({ refusalMessage }) => refusalMessage === null);
+  }
+
+  async saveEntry(entry: QueueEntry): Promise<void> {
+    const key = this.prefix + entry.mutation.id;
+    await this.storage.setItem(key, JSON.stringify(entry));
+    this.entriesByKey.set(key, entry);
+  }
+
+  async removeEntries(mutationIds: readonly string[]): Promise<void> {
+    const keys = mutationIds.map((id) => this.prefix + id);
+    await removeKeys(this.storage, keys);
+    for (const key of keys) this.entriesByKey.delete(key);
+  }
+}

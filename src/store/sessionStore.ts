@@ -1,0 +1,39 @@
+import attempt from 'lodash/attempt';
+import { createStore } from 'zustand/vanilla';
+import { sessionSchema, type Session } from '@/core/users/credentials';
+import type { KeyValueStorage } from './keyValueStorage';
+
+const SESSION_KEY = 'session';
+
+interface SessionState {
+  session: Session | null;
+  /** True after the server, rather than the user, ended the session. */
+  wasExpired: boolean;
+}
+
+export class SessionStore {
+  readonly state = createStore<SessionState>(() => ({ session: null, wasExpired: false }));
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  getSession(): Session | null {
+    return this.state.getState().session;
+  }
+
+  /** Reads the stored session, which another browser tab may have renewed or removed. */
+  async loadSession(): Promise<Session | null> {
+    const session = sessionSchema.safeParse(attempt(JSON.parse, await this.storage.getItem(SESSION_KEY))).data ?? null;
+    this.state.setState({ session });
+    return session;
+  }
+
+  async saveSession(session: Session): Promise<void> {
+    await this.storage.setItem(SESSION_KEY, JSON.stringify(session));
+    this.state.setState({ session, wasExpired: false });
+  }
+
+  async clearSession({ wasExpired }: { wasExpired: boolean }): Promise<void> {
+    await this.storage.multiRemove([SESSION_KEY]);
+    this.state.setState({ session: null, wasExpired });
+  }
+}
