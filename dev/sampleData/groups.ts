@@ -54,6 +54,26 @@ async function addExpense(
   });
 }
 
+function payAna(recorder: SampleUser, payer: string, amount: number, daysAgo: number): Promise<void> {
+  return recorder.runCommand('settlement.create', {
+    id: getSampleId(`payment:${payer}:${daysAgo}`),
+    teamId: HOUSEHOLD_ID,
+    fromId: getMemberId(HOUSEHOLD_ID, payer),
+    toId: getMemberId(HOUSEHOLD_ID, 'Ana'),
+    amount,
+    date: getDateFromToday(-daysAgo),
+  });
+}
+
+async function seedHouseholdPayments({ ana, cleo }: Sample): Promise<void> {
+  for (let monthsAgo = 5; monthsAgo >= 0; monthsAgo--) {
+    await payAna(ana, 'Ben', 47_500, 4 + monthsAgo * 30);
+    await payAna(ana, 'Cleo', 20_000, 9 + monthsAgo * 30);
+    await payAna(ana, 'Dev', 50_000, 14 + monthsAgo * 30);
+  }
+  await payAna(cleo, 'Cleo', 9_675, 1);
+}
+
 async function seedHousehold({ ana, ben, cleo }: Sample): Promise<void> {
   const names = ['Ana', 'Ben', 'Cleo', 'Dev'];
   const members = names.slice(1).map((name) => ({ id: getMemberId(HOUSEHOLD_ID, name), name }));
@@ -117,5 +137,6 @@ async function seedTrip({ ana, ben }: Sample): Promise<void> {
 
 export async function seedGroups(sample: Sample): Promise<void> {
   await seedHousehold(sample);
+  await seedHouseholdPayments(sample);
   await seedTrip(sample);
 }

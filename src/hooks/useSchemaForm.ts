@@ -1,6 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm, useFormState, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from './useToast';
 
@@ -15,27 +23,44 @@ export function useSchemaForm<Values extends FieldValues, Output>(
 export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
-  /** Why `onSubmit` failed. */
+  /** Why the last submission failed. Cleared by the next edit. */
   errorMessage: string | undefined;
 }
 
-/** Validates and submits `form`, ignoring taps while a submission runs. If `onSubmit` throws, the values are kept. */
+/**
+ * Validates and submits `form`, ignoring taps while a submission runs. If `onSubmit` throws, the values are kept.
+ * A validation error in one of `summarizedErrors` also becomes the `errorMessage`.
+ */
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  onSubmit: (output: Output) => Promise<unknown> | void
+  onSubmit: (output: Output) => Promise<unknown> | void,
+  summarizedErrors: readonly Path<Values>[] = []
 ): FormSubmission {
   const isRunning = useRef(false);
-  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { subscribe, handleSubmit } = form;
+
+  useEffect(() => {
+    if (errorMessage !== undefined)
+      return subscribe({ formState: { values: true }, callback: () => setErrorMessage(undefined) });
+  }, [subscribe, errorMessage]);
+
+  function summarizeErrors(errors: FieldErrors<Values>): void {
+    setErrorMessage(summarizedErrors.map((path) => get(errors, path)?.message).find(Boolean));
+  }
 
   function submitForm(): void {
     if (isRunning.current) return;
     isRunning.current = true;
-    form
-      .handleSubmit((output) => onSubmit(output))()
-      .catch((error: unknown) => form.setError('root', { message: describeError(error) }))
+    setIsSubmitting(true);
+    setErrorMessage(undefined);
+    handleSubmit((output) => onSubmit(output), summarizeErrors)()
+      .catch((error: unknown) => setErrorMessage(describeError(error)))
       .finally(() => {
         isRunning.current = false;
+        setIsSubmitting(false);
       });
   }
-  return { submitForm, isSubmitting, errorMessage: errors.root?.message };
+  return { submitForm, isSubmitting, errorMessage };
 }

@@ -52,7 +52,7 @@ export function CategorySheet({ teamId, kind, category, onCreate }: CategoryShee
               onPress={() => form.setValue('icon', icon)}
             >
               <IconTile
-                name={icon === selectedIcon ? icon : `${icon}-outline`}
+                icon={icon === selectedIcon ? icon : `${icon}-outline`}
                 tone={icon === selectedIcon ? 'primary' : 'neutral'}
               />
             </Touchable>

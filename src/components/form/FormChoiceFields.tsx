@@ -23,6 +23,8 @@ interface PickerAppearance {
   isTile?: boolean;
   /** Adds a button that sets the value to null. */
   isClearable?: boolean;
+  /** Set if the form shows this field's error elsewhere. */
+  hidesError?: boolean;
   grows?: boolean;
 }
 
@@ -38,6 +40,7 @@ function FormPickerField<Values extends FieldValues, Value>({
   pickValue,
   isTile,
   isClearable,
+  hidesError,
   ...props
 }: FormFieldProps<Values, Value | null> & PickerFieldProps<Value | null>): ReactNode {
   const { value, setValue, error } = useFormField<Values, Value | null>({ control, name });
@@ -50,7 +53,7 @@ function FormPickerField<Values extends FieldValues, Value>({
   return (
     <Field
       valueLabel={formatValue(value)}
-      error={error}
+      error={hidesError ? undefined : error}
       onPress={openPicker}
       onClear={isClearable ? () => setValue(null) : undefined}
       {...props}
@@ -100,6 +103,8 @@ export function FormCurrencyField<Values extends FieldValues>(
 interface SegmentedFieldProps {
   label: string;
   isLabelHidden?: boolean;
+  /** Set if the form shows this field's error elsewhere. */
+  hidesError?: boolean;
   options: readonly { value: string; label: string }[];
 }
 
@@ -108,11 +113,12 @@ export function FormSegmentedField<Values extends FieldValues>({
   name,
   label,
   isLabelHidden,
+  hidesError,
   options,
 }: FormFieldProps<Values, string> & SegmentedFieldProps): ReactNode {
   const { value, setValue, error } = useFormField<Values, string>({ control, name });
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} error={error}>
+    <FieldFrame label={isLabelHidden ? undefined : label} error={hidesError ? undefined : error}>
       <SegmentedControl label={label} options={options} value={value} onChange={setValue} />
     </FieldFrame>
   );

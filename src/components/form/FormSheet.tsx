@@ -1,7 +1,7 @@
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, confirmAction, Notice, Sheet, useOverlay } from '@/src/components/ui';
 import { useFormSubmission } from '@/src/hooks/useSchemaForm';
@@ -15,6 +15,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithCh
   isTall?: boolean;
   /** Shows a spinner while submitting. For forms that wait for the server. */
   isOnline?: boolean;
+  /** Fields without an input to focus. If one blocks saving, its error is also shown under the title. */
+  summarizedErrors?: readonly Path<Values>[];
 }
 
 /** A sheet with a Save button, which asks before discarding changed values. */
@@ -23,14 +25,19 @@ export function FormSheet<Values extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   isOnline,
+  summarizedErrors,
   ...sheetProps
 }: FormSheetProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { close } = useOverlay();
   const [initialValues] = useState(() => cloneDeep(form.getValues()));
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, async (output) => {
-    if ((await onSubmit(output)) !== false) close();
-  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(
+    form,
+    async (output) => {
+      if ((await onSubmit(output)) !== false) close();
+    },
+    summarizedErrors
+  );
 
   async function confirmDismiss(): Promise<boolean> {
     if (isEqual(form.getValues(), initialValues)) return true;

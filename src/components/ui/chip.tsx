@@ -52,8 +52,14 @@ export function Chip({
   );
 }
 
-/** A line of chips that scrolls sideways into the gutters. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+/** A line of chips that scrolls sideways into the gutters, or that `wraps` so that every chip is in view. */
+export function ChipRow({ wraps, children }: PropsWithChildren<{ wraps?: boolean }>): ReactNode {
+  if (wraps)
+    return (
+      <Inline wraps style={{ columnGap: SPACE.sm }}>
+        {children}
+      </Inline>
+    );
   return (
     <ScrollView
       horizontal

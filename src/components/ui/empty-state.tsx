@@ -17,7 +17,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   return (
     <Stack align="center" gap="lg" paddingX="lg" paddingY="xl">
-      <IconTile name={icon} isLarge />
+      <IconTile icon={icon} isLarge />
       <Stack gap="xs" style={{ alignSelf: 'stretch' }}>
         <Text variant="heading" align="center">
           {title}

@@ -18,11 +18,11 @@ export function Icon({ name, color = 'text', size = 'icon' }: IconProps): ReactN
 }
 
 export function IconTile({
-  name,
+  icon,
   tone = 'primary',
   isLarge,
 }: {
-  name: IconName;
+  icon: IconName;
   tone?: Tone;
   isLarge?: boolean;
 }): ReactNode {
@@ -35,7 +35,7 @@ export function IconTile({
       radius={isLarge ? 'sheet' : 'control'}
       style={{ width: size, height: size }}
     >
-      <Icon name={name} color={TONES[tone].foreground} size={isLarge ? 'largeIcon' : 'icon'} />
+      <Icon name={icon} color={TONES[tone].foreground} size={isLarge ? 'largeIcon' : 'icon'} />
     </Stack>
   );
 }

@@ -28,6 +28,7 @@ export { Section } from './section';
 export { SegmentedControl } from './segmented-control';
 export { SelectField, SelectTile } from './select-field';
 export { Sheet } from './sheet';
+export { StatTile } from './stat-tile';
 export { SwipeActions } from './swipe-actions';
 export { LeadAmount, Text } from './text';
 export { SearchField, TextField, type TextFieldProps } from './text-field';

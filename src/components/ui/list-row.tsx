@@ -62,7 +62,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.grow}>
         <Text variant="strong" numberOfLines={2}>
           {title}

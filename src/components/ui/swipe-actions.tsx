@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { SIZE, TONES, type Tone } from '@/src/constants/theme';
 import { Icon, type IconName } from './icon';
@@ -21,11 +21,24 @@ interface SwipeAction {
   onPress: () => unknown;
 }
 
+interface SwipeActionsProps extends PropsWithChildren {
+  /** The id of the record in the row. When a list recycles the row for another record, it closes. */
+  rowId: string;
+  /** Falsy entries are skipped. */
+  actions: readonly (SwipeAction | false)[];
+}
+
 /** Reveals shortcuts when the row is swiped left. Each action must also be on the detail screen. */
-export function SwipeActions({ actions, children }: PropsWithChildren<{ actions: readonly SwipeAction[] }>): ReactNode {
+export function SwipeActions({ rowId, actions: conditionalActions, children }: SwipeActionsProps): ReactNode {
+  const actions = conditionalActions.filter((action) => action !== false);
   const rowRef = useRef<SwipeRow<unknown>>(null);
   // The buttons mount only during a swipe, which keeps rows light and hides them from screen readers.
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [revealedRowId, setRevealedRowId] = useState<string | null>(null);
+  const isRevealed = revealedRowId === rowId;
+
+  useEffect(() => {
+    if (revealedRowId !== null && revealedRowId !== rowId) rowRef.current?.closeRowWithoutAnimation();
+  }, [revealedRowId, rowId]);
   if (actions.length === 0) return children;
 
   function runAction(action: SwipeAction): void {
@@ -39,8 +52,8 @@ export function SwipeActions({ actions, children }: PropsWithChildren<{ actions:
       disableRightSwipe
       closeOnRowPress={false}
       rightOpenValue={-actions.length * SIZE.swipeAction}
-      swipeGestureBegan={() => setIsRevealed(true)}
-      onRowDidClose={() => setIsRevealed(false)}
+      swipeGestureBegan={() => setRevealedRowId(rowId)}
+      onRowDidClose={() => setRevealedRowId(null)}
       useNativeDriver={false}
       style={{ overflow: 'hidden' }}
     >

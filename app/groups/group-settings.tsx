@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasRole } from '@/core/teams/access';
+import { TEAM_ICONS } from '@/src/components/groups/groupAppearance';
+import { DefaultSplitSheet, EditGroupSheet } from '@/src/components/groups/GroupSettingsSheets';
+import { ListRow, MissingRecordScreen, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
+import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
+import { useCommand } from '@/src/hooks/useCommand';
+import { useTeam } from '@/src/hooks/useTeam';
+import { joinDetails } from '@/src/utils/format';
+
+export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactNode {
+  const { t } = useTranslation(['groups', 'members', 'categories', 'expenses']);
+  const { openScreen } = useAppNavigation();
+  const { tryCommand } = useCommand();
+  const { teamId } = route.params;
+  const group = useTeam(teamId);
+  if (!group) return <MissingRecordScreen title={t('settings.title')} />;
+
+  const { team, actor, currentMembers, canManage } = group;
+  const { defaultSplit, archived } = team;
+  return (
+    <Screen title={t('settings.title')}>
+      <ScreenScroll>
+        <RowGroup>
+          <ListRow
+            icon={TEAM_ICONS[team.kind]}
+            title={team.name}
+            subtitle={joinDetails(t(`kinds.${team.kind}`), team.currency)}
+            hasChevron={canManage}
+            onPress={canManage ? () => showOverlay(<EditGroupSheet group={group} />) : undefined}
+          />
+          <ListRow
+            icon="person-add-outline"
+            title={t('members:title')}
+            subtitle={t('memberCount', { count: currentMembers.length })}
+            hasChevron
+            onPress={() => openScreen('Members', { teamId })}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="pie-chart-outline"
+            tone="positive"
+            title={t('settings.defaultSplit')}
+            subtitle={
+              defaultSplit
+                ? joinDetails(
+                    t(`expenses:form.splitModes.${defaultSplit.splitMode}`),
+                    t('memberCount', { count: defaultSplit.participants.length })
+                  )
+                : t('settings.everyoneEqually')
+            }
+            hasChevron={canManage}
+            onPress={canManage ? () => showOverlay(<DefaultSplitSheet group={group} />) : undefined}
+          />
+          <ListRow
+            icon="pricetags-outline"
+            tone="positive"
+            title={t('categories:title')}
+            hasChevron
+            onPress={() => openScreen('Categories', { teamId })}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="trash-outline"
+            tone="neutral"
+            title={t('settings.deletedExpenses')}
+            hasChevron
+            onPress={() => openScreen('ExpenseSearch', { teamId, status: 'deleted' })}
+          />
+          {hasRole(actor, 'manager') && (
+            <ListRow
+              icon="archive-outline"
+              tone="neutral"
+              title={t(archived ? 'settings.restore' : 'settings.archive')}
+              subtitle={t(archived ? 'notices.archived' : 'settings.archiveHint')}
+              onPress={() => tryCommand('team.update', { id: teamId, archived: !archived })}
+            />
+          )}
+        </RowGroup>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canDecidePayment, canWithdrawPayment } from '@/core/settlements/permissions';
+import type { Settlement } from '@/core/settlements/records';
+import { Badge, Button, Inline, Notice, Stack } from '@/src/components/ui';
+import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+import { useCommand } from '@/src/hooks/useCommand';
+import { useIsProbableDuplicate } from '@/src/hooks/usePayments';
+import type { TeamDetails } from '@/src/hooks/useTeam';
+import { formatMoney } from '@/src/utils/format';
+
+interface ClaimPanelProps {
+  group: TeamDetails;
+  claim: Settlement;
+  /** On the payment's own screen, Decline and Withdraw replace the link to that screen. */
+  isOnPaymentScreen?: boolean;
+}
+
+/** The state of a waiting claim and what the signed-in member can do about it. */
+export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps): ReactNode {
+  const { t } = useTranslation('balances');
+  const { tryCommand } = useCommand();
+  const { openScreen } = useAppNavigation();
+  const isDuplicate = useIsProbableDuplicate(claim);
+  const { id } = claim;
+  const amount = formatMoney(claim.amount, group.team.currency);
+  const canDecide = !group.team.archived && canDecidePayment(group, claim);
+  const canWithdraw = !group.team.archived && canWithdrawPayment(group, claim);
+  const waitingLabel = canDecide
+    ? t('claim.waitingForYou', { amount })
+    : t('claim.waitingFor', { amount, name: group.getMemberName(claim.toId) });
+
+  return (
+    <Stack gap="sm">
+      {isDuplicate ? (
+        <Notice tone="warning" message={t('claim.duplicate', { amount })} />
+      ) : (
+        <Badge tone="warning" label={waitingLabel} />
+      )}
+      {canDecide && isDuplicate ? (
+        <Inline gap="sm">
+          <Button grows isSmall label={t('claim.same')} onPress={() => tryCommand('settlement.merge', { id })} />
+          <Button
+            grows
+            isSmall
+            variant="outline"
+            label={t('claim.separate')}
+            onPress={() => tryCommand('settlement.confirm', { id, isSeparatePayment: true })}
+          />
+        </Inline>
+      ) : (
+        <Inline gap="sm">
+          {canDecide && (
+            <Button grows isSmall label={t('claim.confirm')} onPress={() => tryCommand('settlement.confirm', { id })} />
+          )}
+          {isOnPaymentScreen && canDecide && (
+            <Button
+              grows
+              isSmall
+              variant="danger"
+              label={t('claim.decline')}
+              onPress={() => tryCommand('settlement.decline', { id })}
+            />
+          )}
+          {isOnPaymentScreen && canWithdraw && (
+            <Button
+              grows
+              isSmall
+              variant="outline"
+              label={t('claim.withdraw')}
+              onPress={() => tryCommand('settlement.withdraw', { id })}
+            />
+          )}
+          {!isOnPaymentScreen && (
+            <Button
+              grows
+              isSmall
+              variant="outline"
+              label={t('claim.details')}
+              onPress={() => openScreen('Payment', { settlementId: id })}
+            />
+          )}
+        </Inline>
+      )}
+    </Stack>
+  );
+}

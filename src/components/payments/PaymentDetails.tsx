@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Activity } from '@/core/activity/records';
+import { canVoidPayment } from '@/core/settlements/permissions';
+import { settlementStatusSchema, type Settlement } from '@/core/settlements/records';
+import { HistorySection } from '@/src/components/activity/HistorySection';
+import { describeParties } from '@/src/components/balances/describeParties';
+import {
+  Badge,
+  Button,
+  Card,
+  confirmAction,
+  LeadAmount,
+  PendingSyncLabel,
+  ScreenScroll,
+  Stack,
+  Text,
+} from '@/src/components/ui';
+import { useCommand } from '@/src/hooks/useCommand';
+import { useIsPending } from '@/src/hooks/useRecordView';
+import type { TeamDetails } from '@/src/hooks/useTeam';
+import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { ClaimPanel } from './ClaimPanel';
+
+const historyActionSchema = settlementStatusSchema.exclude(['claimed']);
+
+export function PaymentDetails({ payment, group }: { payment: Settlement; group: TeamDetails }): ReactNode {
+  const { t } = useTranslation('balances');
+  const { tryCommand } = useCommand();
+  const { id, status } = payment;
+  const isPending = useIsPending('settlement', id);
+  const canVoid = status === 'confirmed' && !group.team.archived && canVoidPayment(group, payment);
+
+  function describeActivity({ action, actorId }: Activity): string {
+    return t(`history.${historyActionSchema.safeParse(action).data ?? 'other'}`, { name: group.getUserName(actorId) });
+  }
+
+  async function voidPayment(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('void.title'),
+        message: t('void.message'),
+        confirmLabel: t('void.label'),
+        isDestructive: true,
+      })
+    )
+      await tryCommand('settlement.void', { id });
+  }
+
+  return (
+    <ScreenScroll>
+      <Card>
+        <Stack>
+          <Text variant="heading">{describeParties('paid', payment, group)}</Text>
+          <Text variant="caption" color="muted">
+            {joinDetails(formatDate(payment.date), payment.note)}
+          </Text>
+        </Stack>
+        <LeadAmount>{formatMoney(payment.amount, group.team.currency)}</LeadAmount>
+        {isPending && <PendingSyncLabel />}
+        {status === 'claimed' ? (
+          <ClaimPanel group={group} claim={payment} isOnPaymentScreen />
+        ) : (
+          <Badge tone={status === 'confirmed' ? 'positive' : 'neutral'} label={t(`statuses.${status}`)} />
+        )}
+      </Card>
+      <HistorySection
+        entityId={id}
+        describeActivity={describeActivity}
+        creation={{
+          text: t('history.created', { name: group.getMemberName(payment.createdBy) }),
+          timestamp: payment.createdAt,
+        }}
+      />
+      {canVoid && <Button variant="danger" label={t('void.label')} onPress={voidPayment} />}
+    </ScreenScroll>
+  );
+}

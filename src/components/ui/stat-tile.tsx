@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { TONES, type Tone } from '@/src/constants/theme';
+import { Stack } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface StatTileProps {
+  label: string;
+  /** One line each. Amounts in different currencies are never added. */
+  values: readonly string[];
+  tone: Tone;
+  onPress: () => unknown;
+}
+
+/** A tinted figure on a dashboard card. In an `Inline` that wraps, two share a line unless a value is long. */
+export function StatTile({ label, values, tone, onPress }: StatTileProps): ReactNode {
+  const { foreground, background } = TONES[tone];
+  return (
+    <Touchable onPress={onPress} style={{ flexGrow: 1, minWidth: '45%' }}>
+      <Stack paddingX="md" paddingY="sm" background={background} radius="control" style={{ flexGrow: 1 }}>
+        <Text variant="caption" color={foreground}>
+          {label}
+        </Text>
+        {values.map((value) => (
+          <Text key={value} variant="heading" color={foreground}>
+            {value}
+          </Text>
+        ))}
+      </Stack>
+    </Touchable>
+  );
+}

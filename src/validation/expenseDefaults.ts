@@ -1,0 +1,50 @@
+import type { ExpenseMoney } from '@/core/expenses/records';
+import { isCurrentMember, type TeamAccess } from '@/core/teams/access';
+import { getToday, toAmountText, toDecimalText } from '@/src/utils/format';
+import { SEVERAL_PAYERS, type ExpenseDraft, type ExpenseFormValues } from './expenses';
+
+/** An existing expense, or whatever is known of a new one. */
+export type ExpensePrefill = Partial<ExpenseMoney & Omit<ExpenseDraft, 'money'>>;
+
+type Split = Pick<ExpenseMoney, 'splitMode' | 'participants'>;
+
+/** The group's default split, unless it names someone who has left. Otherwise everyone, equally. */
+function getDefaultSplit({ team, members }: TeamAccess): Split {
+  const currentIds = members.filter(isCurrentMember).map(({ id }) => id);
+  if (team.defaultSplit?.participants.every(({ memberId }) => currentIds.includes(memberId))) return team.defaultSplit;
+  return { splitMode: 'equal', participants: currentIds.map((memberId) => ({ memberId, value: '1' })) };
+}
+
+export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill): ExpenseFormValues {
+  const { amount, currency = group.team.currency, rate, chargedAmount, payers = [] } = prefill;
+  const { splitMode, participants } = { ...getDefaultSplit(group), ...prefill };
+
+  const rows = group.members.flatMap((member) => {
+    const value = participants.find(({ memberId }) => memberId === member.id)?.value;
+    const paidAmount = payers.find(({ memberId }) => memberId === member.id)?.amount;
+    if (!isCurrentMember(member) && value === undefined && paidAmount === undefined) return [];
+    return {
+      memberId: member.id,
+      isIncluded: value !== undefined,
+      exact: splitMode === 'exact' && value ? toAmountText(Number(value), currency) : '',
+      percent: splitMode === 'percent' ? toDecimalText(value) : '',
+      weights: splitMode === 'weights' && value ? toDecimalText(value) : '1',
+      paid: payers.length > 1 ? toAmountText(paidAmount, currency) : '',
+    };
+  });
+
+  return {
+    amount: toAmountText(amount, currency),
+    currency,
+    isRefund: prefill.isRefund ?? false,
+    conversionMode: chargedAmount ? 'chargedAmount' : 'rate',
+    rate: toDecimalText(rate),
+    chargedAmount: toAmountText(chargedAmount, group.team.currency),
+    payerId: payers.length > 1 ? SEVERAL_PAYERS : (payers[0]?.memberId ?? group.actor.id),
+    splitMode,
+    rows,
+    note: prefill.note ?? '',
+    categoryId: prefill.categoryId ?? null,
+    date: prefill.date ?? getToday(),
+  };
+}

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { splitModeSchema, type ExpenseMoney, type Participant } from '@/core/expenses/records';
+import { findConversionError, findPayerError, findSplitError } from '@/core/expenses/split';
+import { currencySchema, dateSchema, noteSchema } from '@/core/records/fields';
+import { addFieldIssue, checkAmountText, checkDecimalText } from './numbers';
+
+/** The value of `payerId` while each payer's amount is entered separately. */
+export const SEVERAL_PAYERS = 'several';
+
+/** One member's inputs. Each split mode keeps its own text, so switching modes loses nothing. */
+const memberRowSchema = z.object({
+  memberId: z.string(),
+  isIncluded: z.boolean(),
+  exact: z.string(),
+  percent: z.string(),
+  weights: z.string(),
+  paid: z.string(),
+});
+
+const moneyFieldsSchema = z.object({
+  amount: z.string(),
+  currency: currencySchema,
+  isRefund: z.boolean(),
+  conversionMode: z.enum(['rate', 'chargedAmount']),
+  rate: z.string(),
+  chargedAmount: z.string(),
+  payerId: z.string(),
+  splitMode: splitModeSchema,
+  rows: z.array(memberRowSchema),
+});
+export type MoneyFields = z.infer<typeof moneyFieldsSchema>;
+
+const expenseFieldsSchema = moneyFieldsSchema.extend({
+  note: noteSchema,
+  categoryId: z.string().nullable(),
+  date: dateSchema,
+});
+export type ExpenseFormValues = z.infer<typeof expenseFieldsSchema>;
+
+export interface ExpenseDraft {
+  money: ExpenseMoney;
+  note: string;
+  categoryId: string | null;
+  date: string;
+}
+
+export interface MoneyReading {
+  /** Unreadable numbers are zero. */
+  money: ExpenseMoney;
+  /** Messages by form field path. The totals of payers and shares are reported at `payerId` and `splitMode`. */
+  errors: Map<string, string>;
+}
+
+/** Reads the money fields as typed so far. Both the live preview and validation use it. */
+export function readMoneyFields(fields: MoneyFields, groupCurrency: string): MoneyReading {
+  const { currency, isRefund, splitMode, conversionMode, payerId, rows } = fields;
+  const errors = new Map<string, string>();
+
+  function readField<Value>(path: string, { value, message }: { value: Value; message?: string }): Value {
+    if (message) errors.set(path, message);
+    return value;
+  }
+
+  const amount = readField('amount', checkAmountText(fields.amount, currency));
+  const isForeign = currency !== groupCurrency;
+  const rate =
+    isForeign && conversionMode === 'rate' && fields.rate.trim()
+      ? readField('rate', checkDecimalText(fields.rate))
+      : null;
+  const chargedAmount =
+    isForeign && conversionMode === 'chargedAmount'
+      ? readField('chargedAmount', checkAmountText(fields.chargedAmount, groupCurrency))
+      : null;
+
+  const payers =
+    payerId === SEVERAL_PAYERS
+      ? rows
+          .map(({ memberId, paid }, index) => ({
+            memberId,
+            amount: readField(`rows.${index}.paid`, checkAmountText(paid.trim() || '0', currency, 'nonNegative')),
+          }))
+          .filter((payer) => payer.amount > 0)
+      : [{ memberId: payerId, amount }];
+
+  const participants = rows.flatMap((row, index): Participant[] => {
+    if (!row.isIncluded) return [];
+    if (splitMode === 'equal') return [{ memberId: row.memberId, value: '1' }];
+    const text = row[splitMode].trim() || '0';
+    const value = String(
+      readField<number | string>(
+        `rows.${index}.${splitMode}`,
+        splitMode === 'exact' ? checkAmountText(text, currency, 'nonNegative') : checkDecimalText(text, 'nonNegative')
+      )
+    );
+    return [{ memberId: row.memberId, value }];
+  });
+
+  const money = { amount, currency, isRefund, rate, chargedAmount, payers, splitMode, participants };
+  const totalErrors = {
+    [conversionMode]: findConversionError(money, groupCurrency),
+    payerId: findPayerError(money),
+    splitMode: findSplitError(money),
+  };
+  for (const [path, message] of Object.entries(totalErrors)) {
+    if (message && amount > 0 && !errors.has(path)) errors.set(path, message);
+  }
+  return { money: { ...money, participants: participants.filter(({ value }) => value !== '0') }, errors };
+}
+
+export function createExpenseFormSchema(groupCurrency: string): z.ZodType<ExpenseDraft, ExpenseFormValues> {
+  return expenseFieldsSchema.transform(({ note, categoryId, date, ...moneyFields }, context) => {
+    const { money, errors } = readMoneyFields(moneyFields, groupCurrency);
+    for (const [path, message] of errors) addFieldIssue(context, path, message);
+    return { money, note, categoryId, date };
+  });
+}
