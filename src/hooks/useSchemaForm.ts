@@ -1,14 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
-import {
-  get,
-  useForm,
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from './useToast';
 
@@ -39,15 +31,15 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   const isRunning = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const { subscribe, handleSubmit } = form;
+  const { subscribe, handleSubmit, getFieldState } = form;
 
   useEffect(() => {
     if (errorMessage !== undefined)
       return subscribe({ formState: { values: true }, callback: () => setErrorMessage(undefined) });
   }, [subscribe, errorMessage]);
 
-  function summarizeErrors(errors: FieldErrors<Values>): void {
-    setErrorMessage(summarizedErrors.map((path) => get(errors, path)?.message).find(Boolean));
+  function summarizeErrors(): void {
+    setErrorMessage(summarizedErrors.map((path) => getFieldState(path).error?.message).find(Boolean));
   }
 
   function submitForm(): void {
