@@ -129,6 +129,29 @@ CREATE TABLE "categories" (
 	CONSTRAINT "categories_kind_check" CHECK ("categories"."kind" in ('income', 'expense'))
 );
 --> statement-breakpoint
+CREATE TABLE "debt_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"debt_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"created_by" uuid,
+	CONSTRAINT "debt_payments_amount_check" CHECK ("debt_payments"."amount" between 1 and 10000000000000)
+);
+--> statement-breakpoint
+CREATE TABLE "debt_signatures" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"debt_id" uuid NOT NULL,
+	"user_id" uuid,
+	"signed_at" bigint NOT NULL,
+	"hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "debts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -136,15 +159,32 @@ CREATE TABLE "debts" (
 	"stamps" jsonb NOT NULL,
 	"lender_id" uuid,
 	"borrower_id" uuid,
-	"counterparty_name" text NOT NULL,
 	"direction" text NOT NULL,
+	"creator_name" text NOT NULL,
+	"counterparty_name" text NOT NULL,
+	"counterparty_email" text,
 	"amount" bigint NOT NULL,
 	"currency" char(3) NOT NULL,
 	"due_at" date,
 	"status" text NOT NULL,
+	"was_signed_by_both" boolean NOT NULL,
+	"settled_proof_id" uuid,
+	"reminded_at" jsonb NOT NULL,
 	CONSTRAINT "debts_direction_check" CHECK ("debts"."direction" in ('lent', 'borrowed')),
 	CONSTRAINT "debts_status_check" CHECK ("debts"."status" in ('draft', 'awaiting_signature', 'active', 'disputed', 'settled')),
-	CONSTRAINT "debts_amount_check" CHECK ("debts"."amount" between 1 and 10000000000000)
+	CONSTRAINT "debts_amount_check" CHECK ("debts"."amount" between 1 and 10000000000000),
+	CONSTRAINT "debts_parties_check" CHECK ("debts"."lender_id" <> "debts"."borrower_id")
+);
+--> statement-breakpoint
+CREATE TABLE "dispute_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"debt_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"resolved_at" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "expenses" (
@@ -174,6 +214,32 @@ CREATE TABLE "expenses" (
 	"deleted_at" bigint,
 	CONSTRAINT "expenses_amount_check" CHECK ("expenses"."amount" between 1 and 10000000000000),
 	CONSTRAINT "expenses_split_mode_check" CHECK ("expenses"."split_mode" in ('equal', 'exact', 'percent', 'weights'))
+);
+--> statement-breakpoint
+CREATE TABLE "contributions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"goal_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"transaction_id" uuid,
+	CONSTRAINT "contributions_amount_check" CHECK ("contributions"."amount" between 1 and 10000000000000)
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"target" bigint NOT NULL,
+	"currency" char(3) NOT NULL,
+	"deadline" date,
+	CONSTRAINT "goals_target_check" CHECK ("goals"."target" between 1 and 10000000000000)
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -305,11 +371,21 @@ ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_member_id_memberships_id
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_debt_id_debts_id_fk" FOREIGN KEY ("debt_id") REFERENCES "public"."debts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_signatures" ADD CONSTRAINT "debt_signatures_debt_id_debts_id_fk" FOREIGN KEY ("debt_id") REFERENCES "public"."debts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_signatures" ADD CONSTRAINT "debt_signatures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debts" ADD CONSTRAINT "debts_lender_id_users_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debts" ADD CONSTRAINT "debts_borrower_id_users_id_fk" FOREIGN KEY ("borrower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispute_notes" ADD CONSTRAINT "dispute_notes_debt_id_debts_id_fk" FOREIGN KEY ("debt_id") REFERENCES "public"."debts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispute_notes" ADD CONSTRAINT "dispute_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contributions" ADD CONSTRAINT "contributions_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,12 +422,22 @@ CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("toke
 CREATE UNIQUE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "categories_team_id_index" ON "categories" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "debt_payments_debt_id_index" ON "debt_payments" USING btree ("debt_id");--> statement-breakpoint
+CREATE INDEX "debt_payments_created_by_index" ON "debt_payments" USING btree ("created_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "debt_signatures_debt_id_user_id_index" ON "debt_signatures" USING btree ("debt_id","user_id");--> statement-breakpoint
+CREATE INDEX "debt_signatures_user_id_index" ON "debt_signatures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "debts_lender_id_index" ON "debts" USING btree ("lender_id");--> statement-breakpoint
 CREATE INDEX "debts_borrower_id_index" ON "debts" USING btree ("borrower_id");--> statement-breakpoint
+CREATE INDEX "dispute_notes_debt_id_index" ON "dispute_notes" USING btree ("debt_id");--> statement-breakpoint
+CREATE INDEX "dispute_notes_author_id_index" ON "dispute_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "expenses_team_id_index" ON "expenses" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "expenses_import_id_index" ON "expenses" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "expenses_category_id_index" ON "expenses" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "expenses_created_by_index" ON "expenses" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "contributions_user_id_index" ON "contributions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "contributions_goal_id_index" ON "contributions" USING btree ("goal_id");--> statement-breakpoint
+CREATE INDEX "contributions_transaction_id_index" ON "contributions" USING btree ("transaction_id");--> statement-breakpoint
+CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "settlements_team_id_index" ON "settlements" USING btree ("team_id");--> statement-breakpoint
