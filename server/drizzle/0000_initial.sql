@@ -113,6 +113,56 @@ CREATE TABLE "throttles" (
 	"expires_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "budget_alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid NOT NULL,
+	"project_id" uuid,
+	"budget_limit" bigint NOT NULL,
+	"percent" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "business_expenses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid NOT NULL,
+	"project_id" uuid,
+	"amount" bigint NOT NULL,
+	"currency" char(3) NOT NULL,
+	"rate" text,
+	"charged_amount" bigint,
+	"team_amount" bigint NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"category_id" uuid,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"approval_status" text NOT NULL,
+	"submitted_at" bigint,
+	"decided_at" bigint,
+	"decided_by" uuid,
+	"rejection_note" text,
+	CONSTRAINT "business_expenses_amount_check" CHECK ("business_expenses"."amount" between 1 and 10000000000000),
+	CONSTRAINT "business_expenses_team_amount_check" CHECK ("business_expenses"."team_amount" between 1 and 10000000000000),
+	CONSTRAINT "business_expenses_approval_status_check" CHECK ("business_expenses"."approval_status" in ('none', 'pending', 'approved', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"budget_limit" bigint NOT NULL,
+	"require_approval" boolean NOT NULL,
+	CONSTRAINT "projects_budget_limit_check" CHECK ("projects"."budget_limit" between 1 and 10000000000000)
+);
+--> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -369,6 +419,15 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploaded_by_users_id_fk" F
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_member_id_memberships_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budget_alerts" ADD CONSTRAINT "budget_alerts_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budget_alerts" ADD CONSTRAINT "budget_alerts_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_payer_id_memberships_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_expenses" ADD CONSTRAINT "business_expenses_decided_by_memberships_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_debt_id_debts_id_fk" FOREIGN KEY ("debt_id") REFERENCES "public"."debts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,6 +479,11 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_device_id_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
+CREATE INDEX "budget_alerts_team_id_index" ON "budget_alerts" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "business_expenses_team_id_index" ON "business_expenses" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "business_expenses_project_id_index" ON "business_expenses" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "business_expenses_category_id_index" ON "business_expenses" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "projects_team_id_index" ON "projects" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "categories_team_id_index" ON "categories" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "debt_payments_debt_id_index" ON "debt_payments" USING btree ("debt_id");--> statement-breakpoint
