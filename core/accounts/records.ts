@@ -21,6 +21,7 @@ export const accountSchema = baseRecordSchema.extend({
   name: nameSchema,
   type: accountTypeSchema,
   currency: currencySchema,
+  /** Negative for money owed, on a card too. */
   openingBalance: signedAmountSchema,
   archived: z.boolean(),
   creditLimit: positiveAmountSchema.nullable(),
@@ -64,8 +65,9 @@ export const transactionSchema = baseRecordSchema.extend({
   transferPairId: idSchema.nullable(),
   /** The expense, settlement, contribution or holding that `purpose` refers to. It may no longer exist. */
   linkedId: idSchema.nullable(),
-  /** What the linked record said the user paid when the link was last reviewed. */
+  /** What the linked record said the user paid when the link was last reviewed. Negative for money received. */
   linkedAmount: signedAmountSchema.nullable(),
+  linkedCurrency: currencySchema.nullable(),
   recurrenceId: idSchema.nullable(),
   importId: idSchema.nullable(),
   /** Identifies the statement row that this transaction was imported from or matched to. */

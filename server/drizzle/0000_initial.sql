@@ -35,6 +35,7 @@ CREATE TABLE "transactions" (
 	"transfer_pair_id" uuid,
 	"linked_id" uuid,
 	"linked_amount" bigint,
+	"linked_currency" char(3),
 	"recurrence_id" uuid,
 	"import_id" uuid,
 	"import_key" text,

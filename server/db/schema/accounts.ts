@@ -49,6 +49,7 @@ export const transactions = pgTable(
     transferPairId: uuid(),
     linkedId: uuid(),
     linkedAmount: amount(),
+    linkedCurrency: currencyCode(),
     recurrenceId: uuid(),
     importId: uuid(),
     importKey: text(),
