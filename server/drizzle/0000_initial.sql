@@ -293,6 +293,49 @@ CREATE TABLE "goals" (
 	CONSTRAINT "goals_target_check" CHECK ("goals"."target" between 1 and 10000000000000)
 );
 --> statement-breakpoint
+CREATE TABLE "holdings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"cost_basis" bigint NOT NULL,
+	"last_price" numeric,
+	"price_at" bigint,
+	"previous_close" numeric,
+	"is_manual_price" boolean NOT NULL,
+	CONSTRAINT "holdings_cost_basis_check" CHECK ("holdings"."cost_basis" between 0 and 10000000000000)
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"price" numeric NOT NULL,
+	"price_at" bigint NOT NULL,
+	"currency" text,
+	"previous_close" numeric,
+	"fetched_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trades" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"holding_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"uses_cash" boolean NOT NULL,
+	"sequence" integer NOT NULL,
+	CONSTRAINT "trades_side_check" CHECK ("trades"."side" in ('buy', 'sell')),
+	CONSTRAINT "trades_amount_check" CHECK ("trades"."amount" between 0 and 10000000000000)
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -446,6 +489,10 @@ ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" F
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -503,6 +550,10 @@ CREATE INDEX "contributions_user_id_index" ON "contributions" USING btree ("user
 CREATE INDEX "contributions_goal_id_index" ON "contributions" USING btree ("goal_id");--> statement-breakpoint
 CREATE INDEX "contributions_transaction_id_index" ON "contributions" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "holdings_account_id_index" ON "holdings" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "trades_user_id_index" ON "trades" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trades_holding_id_index" ON "trades" USING btree ("holding_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "settlements_team_id_index" ON "settlements" USING btree ("team_id");--> statement-breakpoint
