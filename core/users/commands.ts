@@ -6,6 +6,7 @@ import { defineCommand } from '@/core/commands/definition';
 import { insertRecord, requireOwnRecord, updateRecord } from '@/core/commands/write';
 import { notificationTopicSchema } from '@/core/notifications/records';
 import { currencySchema, idSchema, nameSchema } from '@/core/records/fields';
+import { createPersonalBoard } from '@/core/tasks/boards';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -15,7 +16,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-/** Creates the empty profile and the default categories of the user `context.actorId`. */
+/** Creates the empty profile, the default categories and the personal board of the user `context.actorId`. */
 export async function createUser(context: CommandContext, email: string): Promise<void> {
   await insertRecord(context, 'user', {
     id: context.actorId,
@@ -27,6 +28,7 @@ export async function createUser(context: CommandContext, email: string): Promis
     deletionRequestedAt: null,
   });
   await insertDefaultCategories(context, { kind: 'user', id: context.actorId }, 'personal');
+  await createPersonalBoard(context);
 }
 
 export const userCommands = {

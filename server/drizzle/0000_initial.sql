@@ -397,6 +397,76 @@ CREATE TABLE "mutation_results" (
 	CONSTRAINT "mutation_results_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "boards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"project_id" uuid,
+	"columns" jsonb NOT NULL,
+	CONSTRAINT "boards_scope_check" CHECK (num_nonnulls("boards"."team_id", "boards"."user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"task_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"done" boolean NOT NULL,
+	"order" integer NOT NULL,
+	CONSTRAINT "checklist_items_scope_check" CHECK (num_nonnulls("checklist_items"."team_id", "checklist_items"."user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"task_id" uuid NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"is_rejection" boolean NOT NULL,
+	CONSTRAINT "comments_scope_check" CHECK (num_nonnulls("comments"."team_id", "comments"."user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"board_id" uuid NOT NULL,
+	"project_id" uuid,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"column" text NOT NULL,
+	"previous_column" text,
+	"priority" text NOT NULL,
+	"labels" jsonb NOT NULL,
+	"assignee_ids" jsonb NOT NULL,
+	"due_at" date,
+	"remind_at" bigint,
+	"status" text NOT NULL,
+	"created_by" uuid,
+	"finished_by" uuid,
+	"submitted_at" bigint,
+	"decided_at" bigint,
+	"completed_at" bigint,
+	"updated_at" bigint NOT NULL,
+	CONSTRAINT "tasks_scope_check" CHECK (num_nonnulls("tasks"."team_id", "tasks"."user_id") = 1),
+	CONSTRAINT "tasks_priority_check" CHECK ("tasks"."priority" in ('low', 'medium', 'high', 'urgent')),
+	CONSTRAINT "tasks_status_check" CHECK ("tasks"."status" in ('open', 'submitted', 'approved', 'rejected', 'done'))
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -503,6 +573,22 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_created_by_memberships_id_
 ALTER TABLE "feed_clocks" ADD CONSTRAINT "feed_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_feed_clocks_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."feed_clocks"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_finished_by_memberships_id_fk" FOREIGN KEY ("finished_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -561,6 +647,23 @@ CREATE INDEX "settlements_from_id_index" ON "settlements" USING btree ("from_id"
 CREATE INDEX "settlements_expense_id_index" ON "settlements" USING btree ("expense_id");--> statement-breakpoint
 CREATE INDEX "settlements_import_id_index" ON "settlements" USING btree ("import_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "feed_entries_user_id_stamp_index" ON "feed_entries" USING btree ("user_id","stamp");--> statement-breakpoint
+CREATE INDEX "boards_team_id_index" ON "boards" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "boards_user_id_index" ON "boards" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "boards_project_id_index" ON "boards" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "checklist_items_team_id_index" ON "checklist_items" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "checklist_items_user_id_index" ON "checklist_items" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "checklist_items_task_id_index" ON "checklist_items" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "comments_team_id_index" ON "comments" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_task_id_index" ON "comments" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "tasks_team_id_index" ON "tasks" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "tasks_user_id_index" ON "tasks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tasks_board_id_index" ON "tasks" USING btree ("board_id");--> statement-breakpoint
+CREATE INDEX "tasks_project_id_index" ON "tasks" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "tasks_finished_by_index" ON "tasks" USING btree ("finished_by");--> statement-breakpoint
+CREATE INDEX "tasks_remind_at_index" ON "tasks" USING btree ("remind_at") WHERE "tasks"."remind_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_team_id_user_id_index" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "teams_owner_id_index" ON "teams" USING btree ("owner_id");
