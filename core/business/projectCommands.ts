@@ -3,6 +3,7 @@ import { applyEdit } from '@/core/commands/applyEdit';
 import { defineCommand } from '@/core/commands/definition';
 import { insertRecord, requireRecord } from '@/core/commands/write';
 import { idSchema, nameSchema, positiveAmountSchema } from '@/core/records/fields';
+import { createProjectBoard } from '@/core/tasks/boards';
 import { requireBusinessAccess } from './access';
 import { sendBudgetAlert } from './budgetAlerts';
 
@@ -18,6 +19,7 @@ export const projectCommands = {
     async run(context, input) {
       await requireBusinessAccess(context, input.teamId, 'manager');
       await insertRecord(context, 'project', input);
+      await createProjectBoard(context, { projectId: input.id, teamId: input.teamId });
     },
   }),
 
