@@ -1,6 +1,8 @@
 import { parseSettings } from '@/server/settings';
 import { startServer, type RunningServer } from '@/server/startServer';
+import { startPriceFeed } from './priceFeed';
 import { seedSampleData } from './sampleData';
+import { getSampleQuote } from './sampleData/quotes';
 import { startSmtpServer, type ReceivedMail } from './smtpServer';
 
 function printMail({ to, subject, text }: ReceivedMail): void {
@@ -13,8 +15,10 @@ export async function startDevServer(
   webDirectory?: string
 ): Promise<RunningServer> {
   const smtpServer = await startSmtpServer(printMail);
+  const priceFeed = await startPriceFeed(getSampleQuote);
   const settings = parseSettings({
     LOG_LEVEL: 'warn',
+    PRICE_FEED_URL: priceFeed.url,
     ...environment,
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'Tallykin <hello@tallykin.test>',
@@ -24,6 +28,7 @@ export async function startDevServer(
 
   async function stop(): Promise<void> {
     await server.stop();
+    await priceFeed.stop();
     await smtpServer.stop();
   }
   return { ...server, stop };
