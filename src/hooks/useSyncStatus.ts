@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { syncStrings } from '@/src/constants/sync.strings';
 import type { SyncState } from '@/src/services/syncService';
 import type { QueueEntry } from '@/src/store/mutationQueue';
 import { useUserRuntime } from './useRuntime';
@@ -38,11 +37,8 @@ export function useRefusedEdits(): RefusedEdits {
       replica.state,
       useShallow(({ refusedEntries }) => refusedEntries)
     ),
-    retryEntry({ mutation, refusalMessage }) {
-      // After a server error the mutation may have been applied, and only its own id prevents a duplicate.
-      const keepsId = refusalMessage === syncStrings.repeatedFailure;
-      replica.retryRefused(mutation.id, { keepsId }).then(() => sync.scheduleSync(0), showErrorToast);
-    },
+    retryEntry: ({ mutation }) =>
+      void replica.retryRefused(mutation.id).then(() => sync.scheduleSync(0), showErrorToast),
     discardEntry: ({ mutation }) => void replica.discardMutations([mutation.id]).catch(showErrorToast),
   };
 }

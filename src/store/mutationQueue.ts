@@ -12,7 +12,7 @@ const queueEntrySchema = z.object({
   /** Strictly increasing within a queue, so it also gives the order. */
   queuedAt: z.number(),
   /** Set once the server has refused the mutation. It is then kept only so that the user's input is not lost. */
-  refusalMessage: z.string().nullable(),
+  refusal: z.object({ status: z.int(), message: z.string() }).nullable(),
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
@@ -45,8 +45,12 @@ export class MutationQueue {
     return sortBy([...this.entriesByKey.values()], 'queuedAt');
   }
 
+  findEntry(mutationId: string): QueueEntry | undefined {
+    return this.entriesByKey.get(this.prefix + mutationId);
+  }
+
   listPendingEntries(): QueueEntry[] {
-    return this.listEntries().filter(({ refusalMessage }) => refusalMessage === null);
+    return this.listEntries().filter(({ refusal }) => refusal === null);
   }
 
   async saveEntry(entry: QueueEntry): Promise<void> {

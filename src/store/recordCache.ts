@@ -18,7 +18,7 @@ const manifestSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   cursor: z.number(),
   epoch: z.string(),
-  shards: z.array(z.object({ key: z.string(), type: z.string(), count: z.int(), length: z.int() })),
+  shards: z.array(z.object({ key: z.string(), type: z.string(), count: z.int(), checksum: z.int() })),
 });
 
 export interface SyncPosition {
@@ -30,7 +30,14 @@ interface Shard {
   type: RecordType;
   records: Map<string, AnyRecord>;
   /** Null while the shard has changes that are not stored. */
-  stored: { key: string; length: number } | null;
+  stored: { key: string; checksum: number } | null;
+}
+
+/** 32-bit FNV-1a. It detects damage that still parses as JSON, such as a changed digit. */
+function computeChecksum(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return hash;
 }
 
 /**
@@ -143,14 +150,14 @@ export class RecordCache {
     key,
     type,
     count,
-    length,
+    checksum,
   }: z.infer<typeof manifestSchema>['shards'][number]): Promise<Shard> {
     const text = await this.storage.getItem(key);
-    if (text?.length !== length || !isRecordType(type))
+    if (text === null || computeChecksum(text) !== checksum || !isRecordType(type))
       throw new Error(`cache shard ${key} does not match the manifest`);
     // The shard holds what writeShard stored: records that the server validated.
     const records = decodeColumn(JSON.parse(text), count) as AnyRecord[];
-    return { type, records: new Map(records.map((record) => [record.id, record])), stored: { key, length } };
+    return { type, records: new Map(records.map((record) => [record.id, record])), stored: { key, checksum } };
   }
 
   private async writeShard(shard: Shard): Promise<void> {
@@ -164,6 +171,6 @@ export class RecordCache {
     }
     const key = this.prefix + this.createId();
     await this.storage.setItem(key, text);
-    shard.stored = { key, length: text.length };
+    shard.stored = { key, checksum: computeChecksum(text) };
   }
 }

@@ -20,8 +20,6 @@ export interface ReplicaOptions {
 }
 
 export interface ReplicaState {
-  /** False until the cache or a first complete pull has been loaded. */
-  hasRecords: boolean;
   pendingCount: number;
   refusedEntries: readonly QueueEntry[];
   /** True if the cache could not be stored, so the next start needs a connection. */
@@ -34,7 +32,6 @@ export class StorageFullError extends Error {}
 export class Replica {
   readonly database = new OptimisticDatabase();
   readonly state = createStore<ReplicaState>(() => ({
-    hasRecords: false,
     pendingCount: 0,
     refusedEntries: [],
     isStorageFull: false,
@@ -78,7 +75,7 @@ export class Replica {
         const queuedAt = firstTime + entries.length;
         const mutation = await createMutation(records, createId(), call, getTime());
         await executeMutation({ records, actorId: userId, now: queuedAt, isAuthoritative: false }, mutation);
-        entries.push({ formatVersion: QUEUE_FORMAT_VERSION, mutation, queuedAt, refusalMessage: null });
+        entries.push({ formatVersion: QUEUE_FORMAT_VERSION, mutation, queuedAt, refusal: null });
       }
       try {
         for (const entry of entries) await this.saveEntry(entry);
@@ -103,7 +100,10 @@ export class Replica {
     return this.mutex.runExclusive(async () => {
       const refusals = results.filter(({ status }) => status >= 400);
       for (const { id, status } of results) if (status < 400) this.acceptedIds.add(id);
-      for (const { id, message = '' } of refusals) await this.setRefusalMessage(id, message);
+      for (const { id, status, message = '' } of refusals) {
+        const entry = this.queue.findEntry(id);
+        if (entry) await this.saveEntry({ ...entry, refusal: { status, message } });
+      }
       if (refusals.length > 0) await this.rebase();
     });
   }
@@ -140,13 +140,15 @@ export class Replica {
     });
   }
 
-  /** Queues a refused mutation again. If the server stored a refusal under its id, it needs a new id. */
-  retryRefused(mutationId: string, { keepsId }: { keepsId: boolean }): Promise<void> {
+  retryRefused(mutationId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const entry = this.queue.listEntries().find(({ mutation }) => mutation.id === mutationId);
-      if (!entry) return;
+      const entry = this.queue.findEntry(mutationId);
+      if (!entry?.refusal) return;
+      // The server would repeat a stored refusal, so that needs a new id. After a server error the mutation may have
+      // been applied, and only its own id prevents a duplicate.
+      const keepsId = entry.refusal.status >= 500;
       const id = keepsId ? mutationId : this.options.createId();
-      await this.saveEntry({ ...entry, mutation: { ...entry.mutation, id }, refusalMessage: null });
+      await this.saveEntry({ ...entry, mutation: { ...entry.mutation, id }, refusal: null });
       if (!keepsId) await this.queue.removeEntries([mutationId]);
       await this.rebase();
     });
@@ -165,11 +167,6 @@ export class Replica {
       await this.cache.clearStorage();
       if (!keepsQueue) await this.queue.removeEntries(this.queue.listEntries().map(({ mutation }) => mutation.id));
     });
-  }
-
-  private async setRefusalMessage(mutationId: string, refusalMessage: string): Promise<void> {
-    const entry = this.queue.listEntries().find(({ mutation }) => mutation.id === mutationId);
-    if (entry) await this.saveEntry({ ...entry, refusalMessage });
   }
 
   /** The cache can be pulled again and the queue cannot, so the cache gives up its storage first. */
@@ -194,9 +191,8 @@ export class Replica {
 
   private publishState(): void {
     const entries = this.queue.listEntries();
-    const refusedEntries = entries.filter(({ refusalMessage }) => refusalMessage !== null);
+    const refusedEntries = entries.filter(({ refusal }) => refusal !== null);
     this.state.setState({
-      hasRecords: this.position !== null,
       pendingCount: entries.length - refusedEntries.length,
       refusedEntries,
     });

@@ -30,7 +30,7 @@ export function RefusedEditCard({ entry }: { entry: QueueEntry }): ReactNode {
           {formatTimestamp(entry.queuedAt)}
         </Text>
       </Stack>
-      <Notice tone="warning" message={entry.refusalMessage ?? ''} />
+      <Notice tone="warning" message={entry.refusal?.message ?? ''} />
       <Stack>
         {rows.map((row, index) => (
           <KeyValueRow key={index} {...row} />

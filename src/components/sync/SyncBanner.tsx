@@ -16,7 +16,7 @@ export function SyncBanner(): ReactNode {
         <Notice
           isBanner
           tone="negative"
-          message={t('refusedBanner', { count: entries.length, message: lastRefused.refusalMessage ?? '' })}
+          message={t('refusedBanner', { count: entries.length, message: lastRefused.refusal?.message ?? '' })}
           action={{ label: t('review'), onPress: () => openScreen('UnsavedChanges') }}
         />
       )}
