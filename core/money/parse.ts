@@ -14,7 +14,7 @@ interface NumberParts {
 }
 
 const NUMBER_WITH_AFFIXES = /^((?:[^\d.,]*[a-z]\.)?[^\d.,]*)([\d.,](?:[\d.,'’\s]*[\d.,])?)(\D*)$/i;
-const CURRENCY_SYMBOL = /^([a-z]{0,3}[$¢-¥₠-₿฿֏﷼￥円元]|(kr|zł|kč|ft|lei|лв|руб|грн|ден|rs|rp|rm|r|s?fr|tl)\.?)$/i;
+const CURRENCY_SYMBOL = /^([a-z]{0,3}[$£-¥₠-₿฿֏﷼￥円元]|(kr|zł|kč|ft|lei|лв|руб|грн|ден|rs|rp|rm|r|s?fr|tl)\.?)$/i;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(\d{3}\1)*\d{3}$/;
 const LAKH_GROUPED_INTEGER = /^[1-9]\d?(,\d{2})+,\d{3}$/;
 const NEGATIVE_SIGNS = ['-', '−', '–', '()'];

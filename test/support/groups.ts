@@ -51,3 +51,17 @@ export async function addExpense(user, group, fields) {
   await user.runCommand('expense.create', input);
   return input.id;
 }
+
+/** Records a payment between two member names as `user`, and returns its id. */
+export async function addPayment(user, group, { from, to, ...fields }) {
+  const input = {
+    id: randomUUID(),
+    teamId: group.id,
+    fromId: group.memberIds[from],
+    toId: group.memberIds[to],
+    date: toUtcDate(Date.now()),
+    ...fields,
+  };
+  await user.runCommand('settlement.create', input);
+  return input.id;
+}

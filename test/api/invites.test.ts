@@ -1,0 +1,72 @@
+import { createGroup } from '@/test/support/groups';
+import { startTestServer } from '@/test/support/testServer';
+
+let server, ana, ben, cleo, group, memberId;
+beforeAll(async () => {
+  server = await startTestServer();
+  [ana, ben, cleo] = await Promise.all(['Ana', 'Ben', 'Cleo'].map(server.signUp));
+});
+beforeEach(async () => {
+  group = await createGroup(ana, ['Invitee']);
+  memberId = group.memberIds.Invitee;
+});
+afterAll(() => server.stop());
+
+const issueCode = async () => (await ana.requestJson('/invites', { memberId })).code;
+const acceptCode = async (user, code) => (await user.sendRequest('/invites/accept', { code })).status;
+
+test('the link in the mail joins the group', async () => {
+  await ana.requestJson('/invites', { memberId, email: ben.email });
+  const [link] = /http\S+/.exec(server.mailbox.getLastMail(ben.email).text);
+
+  expect(await acceptCode(ben, link)).toBe(200);
+  expect((await ben.pullView()).get('membership', memberId)).toMatchObject({
+    userId: ben.id,
+    name: 'Ben',
+    status: 'active',
+  });
+});
+
+test('a code is accepted in lower case with spaces', async () => {
+  const code = await issueCode();
+  expect(await acceptCode(ben, ` ${code.slice(0, 5)} ${code.slice(5)} `.toLowerCase())).toBe(200);
+});
+
+test('of two users who enter one code at the same time, one joins', async () => {
+  const code = await issueCode();
+  expect((await Promise.all([acceptCode(ben, code), acceptCode(cleo, code)])).sort()).toEqual([200, 404]);
+});
+
+test('a new code invalidates the previous one', async () => {
+  const [previousCode, code] = [await issueCode(), await issueCode()];
+  expect([await acceptCode(ben, previousCode), await acceptCode(ben, code)]).toEqual([404, 200]);
+});
+
+test('a revoked code is refused', async () => {
+  const code = await issueCode();
+  await ana.runCommand('membership.revokeInvite', { id: memberId });
+  expect(await acceptCode(ben, code)).toBe(404);
+});
+
+test('an expired code is refused', async () => {
+  const code = await issueCode();
+  await server.queryRows('update memberships set invite_expires_at = 1 where id = $1', [memberId]);
+  expect(await acceptCode(ben, code)).toBe(404);
+});
+
+test('a member cannot take a second membership', async () => {
+  expect(await acceptCode(ana, await issueCode())).toBe(409);
+});
+
+test('a code is never synced', async () => {
+  const code = await issueCode();
+  expect(JSON.stringify(await ana.pullPage(0))).not.toContain(code);
+});
+
+test('a line break in a group name adds no mail header', async () => {
+  await ana.runCommand('team.update', { id: group.id, name: 'Flat\r\nBcc: other@example.com' });
+  await ana.requestJson('/invites', { memberId, email: ben.email });
+
+  expect(server.mailbox.getLastMail(ben.email).subject).toContain('Bcc: other@example.com');
+  expect(server.mailbox.mails.map(({ to }) => to)).not.toContain('other@example.com');
+});
