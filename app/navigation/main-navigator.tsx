@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { UploadProvider } from '@/src/components/attachments/UploadProvider';
 import { TabBar } from '@/src/components/navigation/TabBar';
 import { PushChannelBridge } from '@/src/components/notifications/PushChannelBridge';
 import { ErrorBoundary } from '@/src/components/ui';
@@ -48,17 +47,15 @@ export function MainNavigator({ initialUrl }: { initialUrl: string | null }): Re
   const [containerProps] = useState(() => ({ linking: createLinking(), initialState: getStateFromUrl(initialUrl) }));
   useTimeZoneSync();
   return (
-    <UploadProvider>
-      <ThemedContainer {...containerProps}>
-        <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
-          {TABS.map(({ name }) => (
-            <Tabs.Screen key={name} name={`${name}Tab`}>
-              {() => <TabStack tab={name} />}
-            </Tabs.Screen>
-          ))}
-        </Tabs.Navigator>
-        <PushChannelBridge />
-      </ThemedContainer>
-    </UploadProvider>
+    <ThemedContainer {...containerProps}>
+      <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={`${name}Tab`}>
+            {() => <TabStack tab={name} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      <PushChannelBridge />
+    </ThemedContainer>
   );
 }

@@ -4,6 +4,7 @@ import { AuthNavigator } from '@/app/auth/auth-navigator';
 import { FirstSyncScreen } from '@/app/auth/first-sync';
 import { ProfileSetupScreen } from '@/app/auth/profile-setup';
 import { INVITE_LINK_PATH } from '@/core/teams/invites';
+import { UploadProvider } from '@/src/components/attachments/UploadProvider';
 import { OverlayHost } from '@/src/components/ui';
 import { useSessionStatus } from '@/src/hooks/useAuth';
 import { useRecord } from '@/src/hooks/useRecordView';
@@ -27,7 +28,9 @@ function SignedInApp(props: SignedInProps): ReactNode {
   return (
     runtime && (
       <UserRuntimeContext value={runtime}>
-        <ProfileRouter {...props} />
+        <UploadProvider>
+          <ProfileRouter {...props} />
+        </UploadProvider>
       </UserRuntimeContext>
     )
   );

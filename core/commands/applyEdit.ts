@@ -12,6 +12,8 @@ export interface EditResult<Value> {
   changedKeys: string[];
 }
 
+export type EditLogger = (action: 'updated' | 'conflict', values: { before: FieldValues; after: FieldValues }) => void;
+
 function resolveStamp(
   context: CommandContext,
   key: string,
@@ -28,14 +30,15 @@ function resolveStamp(
 /**
  * Merges a user's edit into `record`, last write wins per field, and logs the change and any conflict.
  * Each entry of `groups` is a set of fields that wins or loses as one. Keys must equal the command's input keys.
- * Undefined entries are not part of the edit.
+ * Undefined entries are not part of the edit. A child record passes `logEdit` to log into its parent's history.
  */
 export function applyEdit<Type extends RecordType>(
   context: CommandContext,
   type: Type,
   record: RecordOf<Type>,
   fields: Partial<RecordOf<Type>>,
-  groups: Record<string, Partial<RecordOf<Type>> | undefined> = {}
+  groups: Record<string, Partial<RecordOf<Type>> | undefined> = {},
+  logEdit: EditLogger = (action, values) => logActivity(context, type, record, action, values)
 ): EditResult<RecordOf<Type>> {
   const edits = new Map<string, FieldValues>();
   for (const [key, value] of Object.entries(fields)) if (value !== undefined) edits.set(key, { [key]: value });
@@ -52,10 +55,7 @@ export function applyEdit<Type extends RecordType>(
     if (isWinner) stamps[key] = stamp;
     if (isEqual(storedValues, editedValues)) continue;
     if (isConcurrent) {
-      logActivity(
-        context,
-        type,
-        record,
+      logEdit(
         'conflict',
         isWinner ? { before: storedValues, after: editedValues } : { before: editedValues, after: storedValues }
       );
@@ -68,6 +68,6 @@ export function applyEdit<Type extends RecordType>(
   }
 
   if (isEqual(stamps, record.stamps)) return { record, changedKeys };
-  if (changedKeys.length > 0) logActivity(context, type, record, 'updated', { before, after });
+  if (changedKeys.length > 0) logEdit('updated', { before, after });
   return { record: updateRecord(context, type, record, { ...record, ...after, stamps }), changedKeys };
 }

@@ -69,7 +69,7 @@ export async function describeInvite(context: CommandContext, memberId: string |
   return { teamId: team.id, teamName: team.name, teamKind: team.kind, memberName: member.name };
 }
 
-async function hasMoneyHistory(context: CommandContext, { id, teamId }: Membership): Promise<boolean> {
+export async function hasMoneyHistory(context: CommandContext, { id, teamId }: Membership): Promise<boolean> {
   const expenses = await context.records.list('expense', 'teamId', teamId);
   const settlements = await context.records.list('settlement', 'teamId', teamId);
   return (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { logActivity } from '@/core/activity/logActivity';
+import { sendBudgetAlert } from '@/core/business/budgetAlerts';
 import { insertDefaultCategories } from '@/core/categories/defaults';
 import { applyEdit } from '@/core/commands/applyEdit';
 import type { CommandContext } from '@/core/commands/context';
@@ -100,7 +101,8 @@ export const teamCommands = {
         const splitError = findSplitError({ ...fields.defaultSplit, amount: 0, currency: access.team.currency });
         if (splitError) throw new Refusal(422, splitError);
       }
-      applyEdit(context, 'team', access.team, fields);
+      const { record: team, changedKeys } = applyEdit(context, 'team', access.team, fields);
+      if (changedKeys.includes('budgetLimit')) await sendBudgetAlert(context, { ...access, team }, null);
     },
   }),
 

@@ -15,6 +15,8 @@ export interface WriteOptions {
   scopeIds?: readonly string[];
   /** Defaults to the time at which the locks were acquired. */
   now?: number;
+  /** Runs once the records are stored, to write rows of non-synced tables that reference them. */
+  afterWrite?: (transaction: Queryable) => Promise<unknown>;
 }
 
 /** Rolls back a run that wrote to scopes it had not locked. */
@@ -60,6 +62,7 @@ export async function runWriteTransaction<Result>(
 
       const feedEntries = await computeFeedEntries(reader, records);
       await writeChanges(client, changes);
+      await options.afterWrite?.(wrapConnection(client));
       await stampFeedEntries(client, feedEntries);
       return result;
     });
