@@ -1,1 +1,7 @@
-export const recurrenceStrings = {} as const;
+export const recurrenceStrings = {
+  title: 'Repeating entries',
+  groupTitle: 'Repeating expenses',
+  repeat: 'Repeat',
+  never: 'Never',
+  frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+} as const;

@@ -1,0 +1,1 @@
+export { FormRepeatField } from './FormRepeatField';
