@@ -1,1 +1,5 @@
-export const notificationStrings = {} as const;
+export const notificationStrings = {
+  title: 'Notifications',
+  bellWithUnread: 'Notifications, {{count}} unread',
+  badgeOverflow: '{{max}}+',
+} as const;
