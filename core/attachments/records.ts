@@ -6,7 +6,7 @@ export const attachmentParentTypeSchema = z.enum(['task', 'expense', 'businessEx
 export type AttachmentParentType = z.infer<typeof attachmentParentTypeSchema>;
 
 /** Metadata of an uploaded file. It has the scope and the audience of its parent. */
-const attachmentSchema = baseRecordSchema.extend({
+export const attachmentSchema = baseRecordSchema.extend({
   teamId: idSchema.nullable(),
   debtId: idSchema.nullable(),
   userId: idSchema.nullable(),
@@ -20,6 +20,7 @@ const attachmentSchema = baseRecordSchema.extend({
   uploadedBy: idSchema.nullable(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+export type AttachmentParent = Pick<Attachment, 'parentType' | 'parentId'>;
 
 /** The API calls a `settlement` record a "payment". Every other parent type is named after its record type. */
 export function getParentRecordType(parentType: AttachmentParentType): string {

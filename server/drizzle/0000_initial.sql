@@ -353,6 +353,27 @@ CREATE TABLE "notifications" (
 	"currency" char(3)
 );
 --> statement-breakpoint
+CREATE TABLE "recurrences" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid,
+	"user_id" uuid,
+	"created_by" uuid,
+	"template" jsonb NOT NULL,
+	"account_id" uuid,
+	"to_account_id" uuid,
+	"frequency" text NOT NULL,
+	"anchor_date" date NOT NULL,
+	"last_posted_date" date NOT NULL,
+	"next_date" date NOT NULL,
+	"pause_reason" text,
+	CONSTRAINT "recurrences_scope_check" CHECK (num_nonnulls("recurrences"."team_id", "recurrences"."user_id") = 1),
+	CONSTRAINT "recurrences_frequency_check" CHECK ("recurrences"."frequency" in ('weekly', 'monthly', 'yearly')),
+	CONSTRAINT "recurrences_next_date_check" CHECK ("recurrences"."next_date" > "recurrences"."last_posted_date")
+);
+--> statement-breakpoint
 CREATE TABLE "settlements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -565,6 +586,11 @@ ALTER TABLE "trades" ADD CONSTRAINT "trades_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "trades" ADD CONSTRAINT "trades_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_to_account_id_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_from_id_memberships_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_to_id_memberships_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -642,6 +668,12 @@ CREATE INDEX "trades_user_id_index" ON "trades" USING btree ("user_id");--> stat
 CREATE INDEX "trades_holding_id_index" ON "trades" USING btree ("holding_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "recurrences_team_id_index" ON "recurrences" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "recurrences_user_id_index" ON "recurrences" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "recurrences_created_by_index" ON "recurrences" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "recurrences_account_id_index" ON "recurrences" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "recurrences_to_account_id_index" ON "recurrences" USING btree ("to_account_id");--> statement-breakpoint
+CREATE INDEX "recurrences_next_date_index" ON "recurrences" USING btree ("next_date") WHERE "recurrences"."pause_reason" is null;--> statement-breakpoint
 CREATE INDEX "settlements_team_id_index" ON "settlements" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "settlements_from_id_index" ON "settlements" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "settlements_expense_id_index" ON "settlements" USING btree ("expense_id");--> statement-breakpoint

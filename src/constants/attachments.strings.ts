@@ -1,1 +1,29 @@
-export const attachmentStrings = {} as const;
+export const attachmentStrings = {
+  add: 'Add photo or file',
+  sources: { title: 'Attach', camera: 'Take a photo', library: 'Choose a photo', document: 'Choose a file' },
+  documentHint: 'PDF, image or office document, up to {{size}}',
+  camera: { capture: 'Take photo', lightOn: 'Turn light on', lightOff: 'Turn light off' },
+  cameraUnavailable: 'Tallykin has no access to the camera. Choose a file instead.',
+  photosDenied: 'Tallykin has no access to your photos. Choose a file instead.',
+  viewFile: 'View {{fileName}}',
+  removeFile: 'Remove {{fileName}}',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  waiting: 'Waiting to upload',
+  waitingCount_one: '{{count}} file is waiting to upload',
+  waitingCount_other: '{{count}} files are waiting to upload',
+  notAttached: '{{fileName}} was not attached. {{reason}}',
+  missingFile: 'The file is no longer on this device',
+  review: 'Review',
+  viewer: {
+    open: 'Open',
+    share: 'Save or share',
+    documentTitle: 'This file opens in another app',
+    unavailableTitle: 'This photo could not be loaded',
+  },
+  removal: {
+    title: 'Remove this file?',
+    stored: '{{fileName}} will be deleted for everyone. This cannot be undone.',
+    unsent: '{{fileName}} has not been uploaded, and will be discarded.',
+  },
+} as const;

@@ -1,0 +1,51 @@
+import type { AttachmentParent } from '@/core/attachments/records';
+import { createDownloadCache, createUploadStorage } from '@/src/store/deviceFileStorage';
+import type { FileIdentity } from '@/src/store/fileStorage';
+import { UploadQueue } from '@/src/store/uploadQueue';
+import { deleteSharedFiles, readFileBytes } from './files/localFiles';
+import type { PickedFile } from './files/types';
+import type { AppRuntime, UserRuntime } from './runtime';
+import { FILE_TRANSFER_TIMEOUT_MS, UploadService } from './uploadService';
+
+/** The file services of one signed-in user. */
+export interface AttachmentRuntime {
+  queue: UploadQueue;
+  uploader: UploadService;
+  /** Copies `file` to durable storage and schedules its upload. */
+  queueUpload: (parent: AttachmentParent, file: PickedFile & FileIdentity) => Promise<void>;
+  /** Resolves to a local URI of an upload or an attachment, downloading it if this device has no copy. */
+  loadFileUri: (file: FileIdentity) => Promise<string>;
+  /** Deletes every local copy except the unsent uploads. */
+  clearCache: () => Promise<void>;
+}
+
+export function createAttachmentRuntime(
+  { storage, getDeviceTime }: AppRuntime,
+  userRuntime: UserRuntime
+): AttachmentRuntime {
+  const { userId, api, sync } = userRuntime;
+  const queue = new UploadQueue(storage, createUploadStorage(userId), userId);
+  const downloadCache = createDownloadCache(userId);
+
+  return {
+    queue,
+    uploader: new UploadService(userRuntime, queue, downloadCache, getDeviceTime),
+
+    async queueUpload(parent, { uri, ...file }) {
+      await queue.addUpload({ ...file, ...parent, queuedAt: getDeviceTime() }, await readFileBytes(uri));
+      sync.scheduleSync(0);
+    },
+
+    async loadFileUri(file) {
+      const localUri = (await downloadCache.findUri(file)) ?? (await queue.findFileUri(file));
+      if (localUri) return localUri;
+      const bytes = await api.requestBytes(`/attachments/${file.id}`, { timeoutMs: FILE_TRANSFER_TIMEOUT_MS });
+      return downloadCache.writeFile(file, new Uint8Array(bytes));
+    },
+
+    async clearCache() {
+      await downloadCache.deleteAllFiles();
+      deleteSharedFiles();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { appendFile, readFileBytes, shareFile } from './localFiles';
+export { pickDocument } from './pickers';
+export type { PickedFile, SharedFile } from './types';
