@@ -25,6 +25,7 @@ export const debts = pgTable(
   (table) => [
     index().on(table.lenderId),
     index().on(table.borrowerId),
+    index().on(table.dueAt),
     checkEnum(table.direction, debtDirectionSchema),
     checkEnum(table.status, debtStatusSchema),
     checkPositiveAmount(table.amount),
