@@ -1,26 +1,28 @@
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '@/src/components/auth/SignOutButton';
-import { Screen, ScreenScroll, Section, SegmentedControl } from '@/src/components/ui';
-import { useAppearance, type Appearance } from '@/src/hooks/usePreferences';
-
-const APPEARANCES: readonly Appearance[] = ['system', 'light', 'dark'];
+import { AccountSettings } from '@/src/components/settings/AccountSettings';
+import { AppearanceSettings } from '@/src/components/settings/AppearanceSettings';
+import { NotificationSettings } from '@/src/components/settings/NotificationSettings';
+import { PendingDeletionNotice } from '@/src/components/settings/PendingDeletionNotice';
+import { ProfileSettings } from '@/src/components/settings/ProfileSettings';
+import { Screen, ScreenScroll, Text } from '@/src/components/ui';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
-  const [appearance, setAppearance] = useAppearance();
   return (
     <Screen title={t('title')}>
       <ScreenScroll>
-        <Section title={t('appearance.label')}>
-          <SegmentedControl
-            label={t('appearance.label')}
-            options={APPEARANCES.map((value) => ({ value, label: t(`appearance.${value}`) }))}
-            value={appearance}
-            onChange={setAppearance}
-          />
-        </Section>
+        <PendingDeletionNotice />
+        <ProfileSettings />
+        <AppearanceSettings />
+        <NotificationSettings />
+        <AccountSettings />
         <SignOutButton />
+        <Text variant="caption" color="muted" align="center">
+          {t('version', { version: Constants.expoConfig?.version ?? '' })}
+        </Text>
       </ScreenScroll>
     </Screen>
   );

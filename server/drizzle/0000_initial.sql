@@ -652,6 +652,7 @@ CREATE UNIQUE INDEX "debt_signatures_debt_id_user_id_index" ON "debt_signatures"
 CREATE INDEX "debt_signatures_user_id_index" ON "debt_signatures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "debts_lender_id_index" ON "debts" USING btree ("lender_id");--> statement-breakpoint
 CREATE INDEX "debts_borrower_id_index" ON "debts" USING btree ("borrower_id");--> statement-breakpoint
+CREATE INDEX "debts_due_at_index" ON "debts" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "dispute_notes_debt_id_index" ON "dispute_notes" USING btree ("debt_id");--> statement-breakpoint
 CREATE INDEX "dispute_notes_author_id_index" ON "dispute_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "expenses_team_id_index" ON "expenses" USING btree ("team_id");--> statement-breakpoint

@@ -1,4 +1,42 @@
 export const settingsStrings = {
   title: 'Settings',
+  profile: { title: 'Edit profile' },
   appearance: { label: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  notifications: {
+    title: 'Notifications',
+    expenses: { label: 'Group expenses', hint: 'Added, changed or deleted' },
+    payments: { label: 'Group payments', hint: 'Sent, confirmed or asked for' },
+    members: { label: 'Members', hint: 'Who joins, and changes to your role' },
+    tasks: { label: 'Tasks', hint: 'Assignments and comments' },
+    approvals: { label: 'Approvals', hint: 'Requests and decisions' },
+    budgets: { label: 'Budgets', hint: 'At 80% and 100% used' },
+    debts: { label: 'Debts', hint: 'Signatures, payments and disputes' },
+    reminders: { label: 'Reminders', hint: 'Tasks, debts and card bills that are due' },
+  },
+  account: 'Account and data',
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    notice: 'Your other devices will be signed out.',
+    changed: 'Password changed',
+  },
+  export: 'Export all my data',
+  deletion: {
+    title: 'Request data deletion',
+    submit: 'Request',
+    introduction: 'We confirm your request by email, and you can cancel it here for {{days}} days. After that:',
+    consequences: {
+      personal: 'Your login, accounts, goals, personal tasks and files are deleted for good.',
+      shared:
+        'In groups, teams and debts you become "{{name}}". Balances stay, and so do the notes and files you shared.',
+      teams: 'A group or team you own passes to another member, or is deleted if nobody is left.',
+      devices: 'Your devices are signed out and cleared.',
+    },
+    passwordHint: 'To confirm that it is you',
+    requested: 'Deletion requested. We sent you an email.',
+    scheduled: 'Your data will be deleted on {{date}}.',
+    cancel: 'Cancel deletion',
+    cancelled: 'Your data will be kept',
+  },
+  version: 'Tallykin {{version}}',
 } as const;

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup, Section, showOverlay } from '@/src/components/ui';
+import { useCurrentUser } from '@/src/hooks/useCurrentUser';
+import { DeletionSheet } from './DeletionSheet';
+import { PasswordSheet } from './PasswordSheet';
+
+export function AccountSettings(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { deletionRequestedAt } = useCurrentUser();
+  return (
+    <Section title={t('account')}>
+      <RowGroup>
+        <ListRow
+          icon="key-outline"
+          title={t('password.title')}
+          hasChevron
+          onPress={() => showOverlay(<PasswordSheet />)}
+        />
+        {deletionRequestedAt === null && (
+          <ListRow
+            icon="trash-outline"
+            tone="negative"
+            title={t('deletion.title')}
+            hasChevron
+            onPress={() => showOverlay(<DeletionSheet />)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
