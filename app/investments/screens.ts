@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { HoldingScreen } from './holding';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +8,6 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const investmentScreens: ScreenRegistry = {};
+export const investmentScreens: ScreenRegistry = {
+  Holding: { component: HoldingScreen, path: 'holding/:holdingId' },
+};

@@ -26,7 +26,7 @@ export interface Valuation extends Position {
 }
 
 /** The totals of the holdings in one currency. */
-export interface Portfolio extends Pick<Valuation, 'currency' | 'value' | 'costBasis' | 'gain' | 'dayChange'> {
+export interface Portfolio extends Pick<Valuation, 'currency' | 'isPriced' | 'value' | 'gain' | 'dayChange'> {
   /** Open positions, largest first. */
   valuations: Valuation[];
 }
@@ -89,7 +89,7 @@ export function summarizePortfolios(valuations: readonly Valuation[], now: numbe
     return {
       currency,
       value: sumBy(group, 'value'),
-      costBasis: sumBy(group, 'costBasis'),
+      isPriced: group.some(({ isPriced }) => isPriced),
       gain: sumBy(group, 'gain'),
       dayChange: changed.length > 0 ? sumBy(changed, 'dayChange') : null,
       valuations: sortByValue(group),

@@ -5,7 +5,7 @@ import type { FeedResponse } from '../priceFeed';
 const MAX_DRIFT_RATIO = 0.003;
 const SIGNIFICANT_DIGITS = 5;
 
-const SAMPLE_QUOTES = new Map<string, { price: string; previousClose: string; currency?: string }>([
+export const SAMPLE_QUOTES = new Map<string, { price: string; previousClose: string; currency?: string }>([
   ['ACME', { price: '125.00', previousClose: '123.10' }],
   ['WORLD', { price: '118.40', previousClose: '117.55' }],
   ['BOND', { price: '101.20', previousClose: '101.75' }],

@@ -1,1 +1,32 @@
-export const insightStrings = {} as const;
+export const insightStrings = {
+  title: 'Insights',
+  flows: { spending: 'Spending', income: 'Income' },
+  leftOver: 'Left over',
+  overspent: 'Spent beyond income',
+  byCategory: 'By category',
+  trend: 'Six months',
+  groupSpending: 'Spent by the group',
+  netRefund: 'More refunded than spent',
+  whoPaid: 'Who paid',
+  whoConsumed: 'Whose share',
+  yourShare: 'your share',
+  definition:
+    'Spending is your own expenses, less refunds, plus your shares of group bills. Transfers and repayments do not count.',
+  formerMember: 'You have left this group, so these figures cover only the expenses that name you.',
+  charts: { other: 'Everything else' },
+  topChange: {
+    title: 'Biggest change',
+    up: 'Up from {{amount}} in {{month}}',
+    down: 'Down from {{amount}} in {{month}}',
+  },
+  empty: {
+    title: 'Nothing in {{month}}',
+    message: 'Pick another month, or add an expense to see where the money goes.',
+    readOnlyMessage: 'Pick another month to see where the money went.',
+    action: 'Add expense',
+    firstAction: 'Create first expense',
+    spending: 'No spending in {{month}}',
+    income: 'No income in {{month}}',
+    entriesMessage: 'The entries may have been deleted, or moved to another month or category.',
+  },
+} as const;
