@@ -1,7 +1,9 @@
+import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { defineTotals } from '@/core/records/projections';
 import type { Account } from './records';
-import { getSignedAmount } from './transactions';
+import { accountTransactionsByDate, getSignedAmount } from './transactions';
 
 const changeByAccountId = defineTotals('transaction', 'userId', (transaction, addToTotal) =>
   addToTotal(transaction.accountId, getSignedAmount(transaction))
@@ -10,4 +12,11 @@ const changeByAccountId = defineTotals('transaction', 'userId', (transaction, ad
 /** Negative for money owed. For an investment account, this is its cash without its holdings. */
 export function getAccountBalance(view: RecordView<'transaction'>, account: Account): number {
   return account.openingBalance + (view.project(changeByAccountId, account.userId).get(account.id) ?? 0);
+}
+
+/** The balance at the end of `date`, without the transactions dated later. */
+export function getBalanceOnDate(view: RecordView<'transaction'>, account: Account, date: string): number {
+  const transactions = view.project(accountTransactionsByDate, account.id);
+  const laterTransactions = takeWhile(transactions, (transaction) => transaction.date > date);
+  return getAccountBalance(view, account) - sumBy(laterTransactions, getSignedAmount);
 }

@@ -4,23 +4,28 @@ import { logActivity } from '@/core/activity/logActivity';
 import type { CommandContext } from '@/core/commands/context';
 import { Refusal } from '@/core/commands/refusal';
 import { deleteRecord, insertRecord, requireOwnRecord, updateRecord } from '@/core/commands/write';
+import { goalRecords } from '@/core/goals/records';
 import { currencySchema } from '@/core/records/fields';
+import type { RecordOf, RecordType } from '@/core/records/registry';
 import { transactionSchema, type Transaction } from './records';
+import { findContribution } from './transactionCommands';
 
 /** Stored in the `deleted` activity entry, so that restoring takes only an id and trusts nothing from the device. */
-const snapshotSchema = z.object({ transaction: transactionSchema, currency: currencySchema });
+const snapshotSchema = z.object({ transaction: transactionSchema, currency: currencySchema, contribution: goalRecords.contribution.schema.nullable() });
 type Snapshot = z.infer<typeof snapshotSchema>;
 
 async function deleteWithSnapshot(context: CommandContext, id: string): Promise<Transaction> {
   const transaction = await requireOwnRecord(context, 'transaction', id);
   const { currency } = await requireOwnRecord(context, 'account', transaction.accountId);
-  const snapshot: Snapshot = { transaction, currency };
+  const contribution = await findContribution(context, transaction);
+  const snapshot: Snapshot = { transaction, currency, contribution: contribution ?? null };
   logActivity(context, 'transaction', transaction, 'deleted', { before: snapshot });
   deleteRecord(context, 'transaction', transaction);
+  if (contribution) deleteRecord(context, 'contribution', contribution);
   return transaction;
 }
 
-/** Also deletes the other leg of a transfer. */
+/** Also deletes the other leg of a transfer, and the contribution of a goal transaction. */
 export async function deleteTransaction(context: CommandContext, { id }: { id: string }): Promise<void> {
   const { transferPairId } = await deleteWithSnapshot(context, id);
   if (transferPairId) await deleteWithSnapshot(context, transferPairId);
@@ -38,14 +43,23 @@ async function requireLatestSnapshot(context: CommandContext, id: string): Promi
   return snapshot;
 }
 
+async function reinsertRecord<Type extends RecordType>(context: CommandContext, type: Type, record: RecordOf<Type>): Promise<void> {
+  await insertRecord(context, type, record);
+  // Inserting resets `createdAt`, `version` and `stamps`. The update continues from the original ones.
+  updateRecord(context, type, record, {});
+}
+
 async function restoreFromSnapshot(context: CommandContext, id: string): Promise<Transaction> {
-  const { transaction, currency } = await requireLatestSnapshot(context, id);
+  const { transaction, currency, contribution } = await requireLatestSnapshot(context, id);
   const account = await requireOwnRecord(context, 'account', transaction.accountId);
   if (account.currency !== currency) throw new Refusal(409, 'The account has another currency now');
-  await insertRecord(context, 'transaction', transaction);
+  await reinsertRecord(context, 'transaction', transaction);
+  if (contribution) {
+    await requireOwnRecord(context, 'goal', contribution.goalId);
+    await reinsertRecord(context, 'contribution', contribution);
+  }
   logActivity(context, 'transaction', transaction, 'restored');
-  // Inserting resets `createdAt`, `version` and `stamps`. The update writes the original ones back.
-  return updateRecord(context, 'transaction', transaction, {});
+  return transaction;
 }
 
 /** Reverses `deleteTransaction`. */

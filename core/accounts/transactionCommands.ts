@@ -4,6 +4,7 @@ import { applyEdit } from '@/core/commands/applyEdit';
 import type { CommandContext } from '@/core/commands/context';
 import { Refusal } from '@/core/commands/refusal';
 import { insertRecord, requireOwnRecord } from '@/core/commands/write';
+import type { Contribution } from '@/core/goals/records';
 import { dateSchema, idSchema, noteSchema, positiveAmountSchema } from '@/core/records/fields';
 import { transactionKindSchema, transactionPurposeSchema, type Transaction } from './records';
 import { buildTransaction, canEditAmount, isStandalone } from './transactions';
@@ -57,6 +58,10 @@ async function assertSameCurrency(context: CommandContext, accountId: string, ot
   if (account.currency !== otherAccount.currency) throw new Refusal(422, 'Choose an account in the same currency');
 }
 
+export async function findContribution(context: CommandContext, { purpose, linkedId }: Transaction): Promise<Contribution | undefined> {
+  return purpose === 'goal' && linkedId ? context.records.get('contribution', linkedId) : undefined;
+}
+
 export async function updateTransaction(
   context: CommandContext,
   { id, classification, ...fields }: z.output<typeof updateTransactionInputSchema>
@@ -72,5 +77,8 @@ export async function updateTransaction(
   }
   if (fields.accountId) await assertSameCurrency(context, transaction.accountId, fields.accountId);
   await assertCategoryInScope(context, fields.categoryId, { kind: 'user', id: transaction.userId });
-  applyEdit(context, 'transaction', transaction, fields, { classification });
+  const { record, changedKeys } = applyEdit(context, 'transaction', transaction, fields, { classification });
+
+  const contribution = changedKeys.includes('date') ? await findContribution(context, record) : undefined;
+  if (contribution) updateRecord(context, 'contribution', contribution, { date: record.date });
 }

@@ -1,7 +1,7 @@
 import { getMonth } from '@/core/dates';
 import { compareNewestFirst, defineSortedList, defineTotals } from '@/core/records/projections';
 import type { NewRecord } from '@/core/records/registry';
-import type { Transaction } from './records';
+import type { Transaction, TransactionPurpose } from './records';
 
 type NewTransaction = NewRecord<'transaction'>;
 type RequiredField = 'id' | 'userId' | 'accountId' | 'kind' | 'amount' | 'date';
@@ -35,6 +35,18 @@ export function isStandalone({ purpose }: Pick<Transaction, 'purpose'>): boolean
   return purpose === 'ordinary' || purpose === 'refund' || purpose === 'adjustment';
 }
 
+export function canLinkToGroup({ purpose }: Pick<Transaction, 'purpose'>): boolean {
+  return purpose === 'ordinary' || purpose === 'refund';
+}
+
+/** What the user calls a transaction: its purpose, or its direction if it is ordinary. */
+export type EntryType = Exclude<TransactionPurpose, 'ordinary'> | 'income' | 'expense';
+
+export function getEntryType({ kind, purpose }: Pick<Transaction, 'kind' | 'purpose'>): EntryType {
+  if (purpose !== 'ordinary') return purpose;
+  return kind === 'income' ? 'income' : 'expense';
+}
+
 /** The amount and account of a goal contribution or a trade belong to the goal or holding. */
 export function canEditAmount({ purpose }: Pick<Transaction, 'purpose'>): boolean {
   return purpose !== 'goal' && purpose !== 'trade';
@@ -43,7 +55,11 @@ export function canEditAmount({ purpose }: Pick<Transaction, 'purpose'>): boolea
 export const accountTransactionsByDate = defineSortedList('transaction', 'accountId', compareNewestFirst);
 export const userTransactionsByDate = defineSortedList('transaction', 'userId', compareNewestFirst);
 
-/** The change of an account's balance per month. */
-export const accountChangeByMonth = defineTotals('transaction', 'accountId', (transaction, addToTotal) =>
-  addToTotal(getMonth(transaction.date), getSignedAmount(transaction))
+export function getAccountMonthKey(accountId: string, month: string): string {
+  return `${accountId}:${month}`;
+}
+
+/** The change of each account's balance per month, keyed by `getAccountMonthKey`. */
+export const changeByAccountMonth = defineTotals('transaction', 'userId', (transaction, addToTotal) =>
+  addToTotal(getAccountMonthKey(transaction.accountId, getMonth(transaction.date)), getSignedAmount(transaction))
 );

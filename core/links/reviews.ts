@@ -1,0 +1,43 @@
+import type { Account, Transaction } from '@/core/accounts/records';
+import type { RecordView } from '@/core/records/memoryDatabase';
+import { compareNewestFirst, defineSortedList } from '@/core/records/projections';
+import { findLinkedTransaction, findLinkTarget, findUserPayment } from './lookup';
+import { getLinkedMoney, isExpense, isLinkedToGroup, isReviewedFor, type LinkedMoney, type LinkTarget } from './payments';
+
+export const LINK_RECORD_TYPES = ['account', 'transaction', 'expense', 'settlement', 'team', 'membership'] as const;
+type LinkView = RecordView<(typeof LINK_RECORD_TYPES)[number]>;
+
+type BrokenLinkReason = 'missing' | 'deleted' | 'notPayer' | 'declined' | 'withdrawn' | 'voided' | 'duplicate';
+
+/** A linked transaction that no longer agrees with its shared record. Derived, never stored. */
+export type LinkReview = { transaction: Transaction; account: Account } & (
+  | { reason: 'changed'; target: LinkTarget; money: LinkedMoney }
+  | { reason: BrokenLinkReason }
+);
+
+const linkedTransactionsByDate = defineSortedList('transaction', 'userId', compareNewestFirst, isLinkedToGroup);
+
+function getNoPaymentReason(target: LinkTarget): BrokenLinkReason {
+  if (isExpense(target)) return target.deletedAt === null ? 'notPayer' : 'deleted';
+  const { status } = target;
+  return status === 'declined' || status === 'withdrawn' || status === 'voided' ? status : 'missing';
+}
+
+export function findLinkReview(view: LinkView, transaction: Transaction): LinkReview | undefined {
+  const account = view.get('account', transaction.accountId);
+  if (!account || !isLinkedToGroup(transaction)) return undefined;
+
+  const target = findLinkTarget(view, transaction);
+  if (!target) return { transaction, account, reason: 'missing' };
+  const payment = findUserPayment(view, target, transaction.userId);
+  if (!payment) return { transaction, account, reason: getNoPaymentReason(target) };
+  if (findLinkedTransaction(view, target, transaction.userId)?.id !== transaction.id) {
+    return { transaction, account, reason: 'duplicate' };
+  }
+  const money = getLinkedMoney(payment, account.currency);
+  return isReviewedFor(transaction, money) ? undefined : { transaction, account, reason: 'changed', target, money };
+}
+
+export function listLinkReviews(view: LinkView, userId: string): LinkReview[] {
+  return view.project(linkedTransactionsByDate, userId).flatMap((transaction) => findLinkReview(view, transaction) ?? []);
+}
