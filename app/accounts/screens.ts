@@ -1,4 +1,7 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { AccountScreen } from './account';
+import { TransactionScreen } from './transaction';
+import { TransactionsScreen } from './transactions';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -9,4 +12,8 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const accountScreens: ScreenRegistry = {};
+export const accountScreens: ScreenRegistry = {
+  Account: { component: AccountScreen, path: 'account/:accountId' },
+  Transaction: { component: TransactionScreen, path: 'transaction/:transactionId' },
+  Transactions: { component: TransactionsScreen, path: 'transactions' },
+};

@@ -26,7 +26,7 @@ export const updateAccountInputSchema = z.strictObject({
 });
 
 /** The record types that refer to an account. An account with none of them is unused. */
-export const ACCOUNT_CHILD_TYPES = ['transaction'] as const;
+export const ACCOUNT_CHILD_TYPES = ['transaction', 'holding'] as const;
 
 async function isAccountUsed(context: CommandContext, accountId: string): Promise<boolean> {
   for (const type of ACCOUNT_CHILD_TYPES) {
@@ -49,6 +49,9 @@ export async function updateAccount(
   const account = await requireOwnRecord(context, 'account', id);
   if (fields.currency && fields.currency !== account.currency && (await isAccountUsed(context, id))) {
     throw new Refusal(409, 'The currency is fixed once an account is in use');
+  }
+  if (fields.type && fields.type !== account.type && (await context.records.hasAny('holding', 'accountId', id))) {
+    throw new Refusal(409, 'An account with holdings stays an investment account');
   }
   applyEdit(context, 'account', account, fields);
 }

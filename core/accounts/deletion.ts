@@ -8,14 +8,14 @@ import { goalRecords } from '@/core/goals/records';
 import { currencySchema } from '@/core/records/fields';
 import type { RecordOf, RecordType } from '@/core/records/registry';
 import { transactionSchema, type Transaction } from './records';
-import { findContribution } from './transactionCommands';
+import { findContribution, requireEditableTransaction } from './transactionCommands';
 
 /** Stored in the `deleted` activity entry, so that restoring takes only an id and trusts nothing from the device. */
 const snapshotSchema = z.object({ transaction: transactionSchema, currency: currencySchema, contribution: goalRecords.contribution.schema.nullable() });
 type Snapshot = z.infer<typeof snapshotSchema>;
 
 async function deleteWithSnapshot(context: CommandContext, id: string): Promise<Transaction> {
-  const transaction = await requireOwnRecord(context, 'transaction', id);
+  const transaction = await requireEditableTransaction(context, id);
   const { currency } = await requireOwnRecord(context, 'account', transaction.accountId);
   const contribution = await findContribution(context, transaction);
   const snapshot: Snapshot = { transaction, currency, contribution: contribution ?? null };

@@ -11,7 +11,8 @@ import {
   signedAmountSchema,
 } from '@/core/records/fields';
 
-export const accountTypeSchema = z.enum(['cash', 'bank', 'credit', 'investment']);
+/** In display order. */
+export const accountTypeSchema = z.enum(['bank', 'cash', 'credit', 'investment']);
 export type AccountType = z.infer<typeof accountTypeSchema>;
 
 const dayOfMonthSchema = z.int().min(1).max(31);

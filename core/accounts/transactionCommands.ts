@@ -3,13 +3,13 @@ import { assertCategoryInScope } from '@/core/categories/commands';
 import { applyEdit } from '@/core/commands/applyEdit';
 import type { CommandContext } from '@/core/commands/context';
 import { Refusal } from '@/core/commands/refusal';
-import { insertRecord, requireOwnRecord } from '@/core/commands/write';
+import { insertRecord, requireOwnRecord, updateRecord } from '@/core/commands/write';
 import type { Contribution } from '@/core/goals/records';
 import { dateSchema, idSchema, noteSchema, positiveAmountSchema } from '@/core/records/fields';
 import { transactionKindSchema, transactionPurposeSchema, type Transaction } from './records';
-import { buildTransaction, canEditAmount, isStandalone } from './transactions';
+import { buildTransaction, canEditAmount, canEditTransaction, isStandalone } from './transactions';
 
-/** The kind and purpose of a standalone transaction. They merge as one field, because a refund must be income. */
+/** Kind and purpose merge as one field, because a refund must be income. */
 const classificationSchema = z.strictObject({
   kind: transactionKindSchema.extract(['income', 'expense']),
   purpose: transactionPurposeSchema.extract(['ordinary', 'refund', 'adjustment']).default('ordinary'),
@@ -58,6 +58,12 @@ async function assertSameCurrency(context: CommandContext, accountId: string, ot
   if (account.currency !== otherAccount.currency) throw new Refusal(422, 'Choose an account in the same currency');
 }
 
+export async function requireEditableTransaction(context: CommandContext, id: string): Promise<Transaction> {
+  const transaction = await requireOwnRecord(context, 'transaction', id);
+  if (!canEditTransaction(transaction)) throw new Refusal(422, 'Change this trade from its holding');
+  return transaction;
+}
+
 export async function findContribution(context: CommandContext, { purpose, linkedId }: Transaction): Promise<Contribution | undefined> {
   return purpose === 'goal' && linkedId ? context.records.get('contribution', linkedId) : undefined;
 }
@@ -66,13 +72,13 @@ export async function updateTransaction(
   context: CommandContext,
   { id, classification, ...fields }: z.output<typeof updateTransactionInputSchema>
 ): Promise<void> {
-  const transaction = await requireOwnRecord(context, 'transaction', id);
+  const transaction = await requireEditableTransaction(context, id);
   if (transaction.transferPairId) throw new Refusal(422, 'Edit the transfer, so that both accounts change together');
   if ((fields.amount || fields.accountId) && !canEditAmount(transaction)) {
-    throw new Refusal(422, 'This amount belongs to a goal or a holding, so it cannot be changed here');
+    throw new Refusal(422, 'Change this contribution from its goal');
   }
   if (classification) {
-    if (!isStandalone(transaction)) throw new Refusal(422, 'This entry is linked, so its kind cannot be changed');
+    if (!isStandalone(transaction)) throw new Refusal(422, 'The kind of this entry cannot be changed');
     assertValidClassification(classification);
   }
   if (fields.accountId) await assertSameCurrency(context, transaction.accountId, fields.accountId);

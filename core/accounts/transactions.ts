@@ -1,7 +1,7 @@
 import { getMonth } from '@/core/dates';
 import { compareNewestFirst, defineSortedList, defineTotals } from '@/core/records/projections';
 import type { NewRecord } from '@/core/records/registry';
-import type { Transaction, TransactionPurpose } from './records';
+import { transactionPurposeSchema, type Transaction } from './records';
 
 type NewTransaction = NewRecord<'transaction'>;
 type RequiredField = 'id' | 'userId' | 'accountId' | 'kind' | 'amount' | 'date';
@@ -30,21 +30,28 @@ export function getSignedAmount({ kind, amount }: Pick<Transaction, 'kind' | 'am
   return kind === 'income' || kind === 'transfer_in' ? amount : -amount;
 }
 
-/** True if no other record depends on the transaction, so its direction and purpose can change. */
+/** True for the user's own expense, income or refund. Only these can change their type or be linked to a group. */
 export function isStandalone({ purpose }: Pick<Transaction, 'purpose'>): boolean {
-  return purpose === 'ordinary' || purpose === 'refund' || purpose === 'adjustment';
-}
-
-export function canLinkToGroup({ purpose }: Pick<Transaction, 'purpose'>): boolean {
   return purpose === 'ordinary' || purpose === 'refund';
 }
 
 /** What the user calls a transaction: its purpose, or its direction if it is ordinary. */
-export type EntryType = Exclude<TransactionPurpose, 'ordinary'> | 'income' | 'expense';
+export const ENTRY_TYPES = ['expense', 'income', ...transactionPurposeSchema.exclude(['ordinary']).options] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+export const STANDALONE_ENTRY_TYPES: readonly EntryType[] = ['expense', 'income', 'refund'];
+
+export function canHaveCategory(entryType: EntryType): boolean {
+  return entryType === 'shared_expense' || STANDALONE_ENTRY_TYPES.includes(entryType);
+}
 
 export function getEntryType({ kind, purpose }: Pick<Transaction, 'kind' | 'purpose'>): EntryType {
   if (purpose !== 'ordinary') return purpose;
   return kind === 'income' ? 'income' : 'expense';
+}
+
+/** A trade's transaction is written and deleted only through its trade. */
+export function canEditTransaction({ purpose }: Pick<Transaction, 'purpose'>): boolean {
+  return purpose !== 'trade';
 }
 
 /** The amount and account of a goal contribution or a trade belong to the goal or holding. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Transaction } from '@/core/accounts/records';
-import { buildTransaction, canLinkToGroup } from '@/core/accounts/transactions';
+import { buildTransaction, isStandalone } from '@/core/accounts/transactions';
 import type { CommandContext } from '@/core/commands/context';
 import { defineCommand } from '@/core/commands/definition';
 import { assertAllowed, Refusal } from '@/core/commands/refusal';
@@ -14,6 +14,7 @@ import {
   getPaymentKind,
   isExpense,
   isLinkedToGroup,
+  isReviewedFor,
   type LinkTarget,
   type MemberPayment,
 } from './payments';
@@ -72,10 +73,11 @@ async function saveLink(context: CommandContext, input: z.output<typeof saveLink
   if (input.amount === null && money.linkedCurrency !== account.currency) {
     throw new Refusal(422, `Enter the amount in ${account.currency}`);
   }
-  const amount = input.amount ?? Math.abs(money.linkedAmount);
-  const fields = { ...money, amount, accountId: account.id, kind: getPaymentKind(payment) };
-
   const existing = await loadOwnLink(context, target);
+  // An amount that the user corrected to match the bank stays until the payment or the account changes.
+  const isUnchanged = existing?.accountId === account.id && isReviewedFor(existing, money);
+  const amount = input.amount ?? (isUnchanged ? existing.amount : Math.abs(money.linkedAmount));
+  const fields = { ...money, amount, accountId: account.id, kind: getPaymentKind(payment) };
   if (existing) {
     updateRecord(context, 'transaction', existing, fields);
     return;
@@ -101,7 +103,7 @@ export const linkCommands = {
     input: targetInputSchema.extend({ id: idSchema }),
     async run(context, input) {
       const transaction = await requireOwnRecord(context, 'transaction', input.id);
-      if (!canLinkToGroup(transaction)) throw new Refusal(409, 'This entry already belongs to something else');
+      if (!isStandalone(transaction)) throw new Refusal(409, 'This entry already belongs to something else');
       const { currency } = await requireOwnRecord(context, 'account', transaction.accountId);
       const target = await requireTarget(context, input);
       const payment = await requireOwnPayment(context, target);

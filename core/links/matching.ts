@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 import type { Account, Transaction } from '@/core/accounts/records';
-import { canLinkToGroup } from '@/core/accounts/transactions';
+import { isStandalone } from '@/core/accounts/transactions';
 import { addToDate, isInDateRange } from '@/core/dates';
 import type { RecordView } from '@/core/records/memoryDatabase';
 
@@ -19,6 +19,6 @@ export function findMatchingTransaction(
   const candidates = view
     .list('transaction', 'accountId', account.id)
     .filter(({ kind, amount, date }) => kind === expected.kind && amount === expected.amount && isInDateRange(date, dateRange))
-    .filter(canLinkToGroup);
+    .filter(isStandalone);
   return minBy(candidates, ({ date }) => Math.abs(Date.parse(date) - Date.parse(expected.date)));
 }

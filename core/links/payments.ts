@@ -7,6 +7,9 @@ import type { Settlement } from '@/core/settlements/records';
 export type LinkTarget = Expense | Settlement;
 export type LinkTargetType = 'expense' | 'settlement';
 
+/** The kind of a linked transaction: `expense` if the user paid, `income` if they received. */
+export type PaymentKind = 'expense' | 'income';
+
 /** What one member paid, as entered and in the group's currency. Negative for money received. */
 export interface MemberPayment {
   amount: number;
@@ -70,6 +73,6 @@ export function isReviewedFor(transaction: Transaction, money: LinkedMoney): boo
   return transaction.linkedAmount === money.linkedAmount && transaction.linkedCurrency === money.linkedCurrency;
 }
 
-export function getPaymentKind({ amount }: MemberPayment): 'expense' | 'income' {
+export function getPaymentKind({ amount }: MemberPayment): PaymentKind {
   return amount > 0 ? 'expense' : 'income';
 }

@@ -2,7 +2,7 @@ import type { Account, Transaction } from '@/core/accounts/records';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { compareNewestFirst, defineSortedList } from '@/core/records/projections';
 import { findLinkedTransaction, findLinkTarget, findUserPayment } from './lookup';
-import { getLinkedMoney, isExpense, isLinkedToGroup, isReviewedFor, type LinkedMoney, type LinkTarget } from './payments';
+import { getLinkedMoney, isExpense, isLinkedToGroup, isReviewedFor, type LinkedMoney, type LinkTarget, type MemberPayment } from './payments';
 
 export const LINK_RECORD_TYPES = ['account', 'transaction', 'expense', 'settlement', 'team', 'membership'] as const;
 type LinkView = RecordView<(typeof LINK_RECORD_TYPES)[number]>;
@@ -11,7 +11,7 @@ type BrokenLinkReason = 'missing' | 'deleted' | 'notPayer' | 'declined' | 'withd
 
 /** A linked transaction that no longer agrees with its shared record. Derived, never stored. */
 export type LinkReview = { transaction: Transaction; account: Account } & (
-  | { reason: 'changed'; target: LinkTarget; money: LinkedMoney }
+  | { reason: 'changed'; target: LinkTarget; payment: MemberPayment; money: LinkedMoney }
   | { reason: BrokenLinkReason }
 );
 
@@ -35,7 +35,7 @@ export function findLinkReview(view: LinkView, transaction: Transaction): LinkRe
     return { transaction, account, reason: 'duplicate' };
   }
   const money = getLinkedMoney(payment, account.currency);
-  return isReviewedFor(transaction, money) ? undefined : { transaction, account, reason: 'changed', target, money };
+  return isReviewedFor(transaction, money) ? undefined : { transaction, account, reason: 'changed', target, payment, money };
 }
 
 export function listLinkReviews(view: LinkView, userId: string): LinkReview[] {

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Transaction } from '@/core/accounts/records';
+import { useDeleteTransaction } from '@/src/components/accounts/useDeleteTransaction';
+import { ListRow, Stack, useOverlay } from '@/src/components/ui';
+import { useCommand } from '@/src/hooks/useCommand';
+
+/** The two ways to end a link. Either closes the sheet that it is shown in. */
+export function UnlinkRows({ transaction }: { transaction: Transaction }): ReactNode {
+  const { t } = useTranslation('links');
+  const { close } = useOverlay();
+  const { tryCommand } = useCommand();
+  const deleteTransaction = useDeleteTransaction();
+  return (
+    <Stack>
+      <ListRow
+        icon="unlink-outline"
+        title={t('review.keep')}
+        subtitle={t('review.keepDescription')}
+        onPress={async () => (await tryCommand('link.detach', { id: transaction.id })) && close()}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="negative"
+        title={t('review.delete')}
+        subtitle={t('review.deleteDescription')}
+        onPress={async () => (await deleteTransaction(transaction)) && close()}
+      />
+    </Stack>
+  );
+}
