@@ -31,17 +31,35 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactNode {
           ? [{ icon: 'close', label: t('list.closeSearch'), onPress: closeSearch }]
           : [
               { icon: 'search-outline', label: t('common:search'), onPress: () => setIsSearching(true) },
-              { icon: 'create-outline', label: t('form.editTitle'), onPress: () => showOverlay(<AccountSheet account={account} />) },
-              { icon: 'ellipsis-horizontal', label: t('menu.label'), onPress: () => showOverlay(<AccountMenuSheet account={account} />) },
+              {
+                icon: 'create-outline',
+                label: t('form.editTitle'),
+                onPress: () => showOverlay(<AccountSheet account={account} />),
+              },
+              {
+                icon: 'ellipsis-horizontal',
+                label: t('menu.label'),
+                onPress: () => showOverlay(<AccountMenuSheet account={account} />),
+              },
             ]
       }
       tabs={
         isSearching && (
-          <SearchField label={t('list.searchPlaceholder')} value={filter.query} onChangeText={(query) => setFilter({ ...filter, query })} autoFocus />
+          <SearchField
+            label={t('list.searchPlaceholder')}
+            value={filter.query}
+            onChangeText={(query) => setFilter({ ...filter, query })}
+            autoFocus
+          />
         )
       }
       floatingAction={
-        !isSearching && <FloatingButton label={t('common:add')} onPress={() => showOverlay(<TransactionSheet accountId={account.id} />)} />
+        !isSearching && (
+          <FloatingButton
+            label={t('common:add')}
+            onPress={() => showOverlay(<TransactionSheet accountId={account.id} />)}
+          />
+        )
       }
     >
       <TransactionList

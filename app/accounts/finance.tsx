@@ -19,16 +19,27 @@ export function FinanceScreen(): ReactNode {
       isHero
       title={t('common:tabs.Finance')}
       actions={[
-        accountCount > 1 && { icon: 'swap-horizontal', label: t('entryTypes.transfer'), onPress: () => showOverlay(<TransferSheet />) },
+        accountCount > 1 && {
+          icon: 'swap-horizontal',
+          label: t('entryTypes.transfer'),
+          onPress: () => showOverlay(<TransferSheet />),
+        },
       ]}
-      floatingAction={accountCount > 0 && <FloatingButton label={t('common:add')} onPress={() => showOverlay(<TransactionSheet />)} />}
+      floatingAction={
+        accountCount > 0 && <FloatingButton label={t('common:add')} onPress={() => showOverlay(<TransactionSheet />)} />
+      }
     >
       <ScreenScroll>
         <NetWorthCard />
         <FinanceShortcuts />
         <AccountList />
         <RowGroup>
-          <ListRow icon="add" title={t('newAccount')} subtitle={t('newAccountDescription')} onPress={() => showOverlay(<AccountSheet />)} />
+          <ListRow
+            icon="add"
+            title={t('newAccount')}
+            subtitle={t('newAccountDescription')}
+            onPress={() => showOverlay(<AccountSheet />)}
+          />
           <ListRow
             icon="pricetags-outline"
             tone="neutral"

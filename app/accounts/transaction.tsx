@@ -25,8 +25,16 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactN
     <Screen
       title={t('detail.title')}
       actions={[
-        canEdit && { icon: 'create-outline', label: t('common:edit'), onPress: () => showOverlay(<EditTransactionSheet transaction={transaction} />) },
-        canEdit && { icon: 'trash-outline', label: t('common:delete'), onPress: async () => (await deleteTransaction(transaction)) && goBack() },
+        canEdit && {
+          icon: 'create-outline',
+          label: t('common:edit'),
+          onPress: () => showOverlay(<EditTransactionSheet transaction={transaction} />),
+        },
+        canEdit && {
+          icon: 'trash-outline',
+          label: t('common:delete'),
+          onPress: async () => (await deleteTransaction(transaction)) && goBack(),
+        },
       ]}
     >
       <ScreenScroll>

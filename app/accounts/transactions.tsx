@@ -19,10 +19,26 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
   return (
     <Screen
       title={t('list.title')}
-      tabs={<SearchField label={t('list.searchPlaceholder')} value={filter.query} onChangeText={(query) => setFilter({ ...filter, query })} />}
-      floatingAction={filter.query === '' && <FloatingButton label={t('common:add')} onPress={() => showOverlay(<TransactionSheet accountId={filter.accountId} />)} />}
+      tabs={
+        <SearchField
+          label={t('list.searchPlaceholder')}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
+      }
+      floatingAction={
+        filter.query === '' && (
+          <FloatingButton
+            label={t('common:add')}
+            onPress={() => showOverlay(<TransactionSheet accountId={filter.accountId} />)}
+          />
+        )
+      }
     >
-      <TransactionList filter={filter} header={<TransactionFilterChips filter={filter} onChange={setFilter} showsAccount />} />
+      <TransactionList
+        filter={filter}
+        header={<TransactionFilterChips filter={filter} onChange={setFilter} showsAccount />}
+      />
     </Screen>
   );
 }

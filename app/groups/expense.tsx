@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canDeleteExpense } from '@/core/expenses/commands';
+import { AttachmentSection } from '@/src/components/attachments';
 import { EditExpenseSheet } from '@/src/components/expenses/EditExpenseSheet';
 import { ExpenseHistory } from '@/src/components/expenses/ExpenseHistory';
 import { ExpenseSummaryCard } from '@/src/components/expenses/ExpenseSummaryCard';
 import { ShareRow } from '@/src/components/expenses/ShareRow';
 import { useExpenseActions } from '@/src/components/expenses/useExpenseActions';
+import { OwnAccountRow } from '@/src/components/links/OwnAccountRow';
 import { MissingRecordScreen, Notice, RowGroup, Screen, ScreenScroll, Section, showOverlay } from '@/src/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -56,6 +58,7 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>): ReactNode {
           />
         )}
         <ExpenseSummaryCard expense={expense} group={group} />
+        <OwnAccountRow target={expense} />
         <Section title={t('detail.shares')}>
           <RowGroup>
             {expense.shares.map((share) => (
@@ -63,6 +66,7 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>): ReactNode {
             ))}
           </RowGroup>
         </Section>
+        <AttachmentSection parentType="expense" parentId={expense.id} title={t('detail.receipts')} canEdit={canEdit} />
         <ExpenseHistory expense={expense} group={group} />
       </ScreenScroll>
     </Screen>

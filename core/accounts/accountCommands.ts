@@ -5,6 +5,7 @@ import { Refusal } from '@/core/commands/refusal';
 import { deleteRecord, insertRecord, requireOwnRecord } from '@/core/commands/write';
 import { idSchema } from '@/core/records/fields';
 import { accountSchema, type Account } from './records';
+import { loadIsAccountUsed } from './usage';
 
 const { shape } = accountSchema;
 
@@ -25,16 +26,6 @@ export const updateAccountInputSchema = z.strictObject({
   id: idSchema,
 });
 
-/** The record types that refer to an account. An account with none of them is unused. */
-export const ACCOUNT_CHILD_TYPES = ['transaction', 'holding'] as const;
-
-async function isAccountUsed(context: CommandContext, accountId: string): Promise<boolean> {
-  for (const type of ACCOUNT_CHILD_TYPES) {
-    if (await context.records.hasAny(type, 'accountId', accountId)) return true;
-  }
-  return false;
-}
-
 export function createAccount(
   context: CommandContext,
   input: z.output<typeof createAccountInputSchema>
@@ -47,7 +38,7 @@ export async function updateAccount(
   { id, ...fields }: z.output<typeof updateAccountInputSchema>
 ): Promise<void> {
   const account = await requireOwnRecord(context, 'account', id);
-  if (fields.currency && fields.currency !== account.currency && (await isAccountUsed(context, id))) {
+  if (fields.currency && fields.currency !== account.currency && (await loadIsAccountUsed(context.records, id))) {
     throw new Refusal(409, 'The currency is fixed once an account is in use');
   }
   if (fields.type && fields.type !== account.type && (await context.records.hasAny('holding', 'accountId', id))) {
@@ -58,6 +49,7 @@ export async function updateAccount(
 
 export async function deleteAccount(context: CommandContext, { id }: { id: string }): Promise<void> {
   const account = await requireOwnRecord(context, 'account', id);
-  if (await isAccountUsed(context, id)) throw new Refusal(409, 'This account is in use. Archive it instead.');
+  if (await loadIsAccountUsed(context.records, id))
+    throw new Refusal(409, 'This account is in use. Archive it instead.');
   deleteRecord(context, 'account', account);
 }

@@ -11,7 +11,11 @@ import { transactionSchema, type Transaction } from './records';
 import { findContribution, requireEditableTransaction } from './transactionCommands';
 
 /** Stored in the `deleted` activity entry, so that restoring takes only an id and trusts nothing from the device. */
-const snapshotSchema = z.object({ transaction: transactionSchema, currency: currencySchema, contribution: goalRecords.contribution.schema.nullable() });
+const snapshotSchema = z.object({
+  transaction: transactionSchema,
+  currency: currencySchema,
+  contribution: goalRecords.contribution.schema.nullable(),
+});
 type Snapshot = z.infer<typeof snapshotSchema>;
 
 async function deleteWithSnapshot(context: CommandContext, id: string): Promise<Transaction> {
@@ -43,7 +47,11 @@ async function requireLatestSnapshot(context: CommandContext, id: string): Promi
   return snapshot;
 }
 
-async function reinsertRecord<Type extends RecordType>(context: CommandContext, type: Type, record: RecordOf<Type>): Promise<void> {
+async function reinsertRecord<Type extends RecordType>(
+  context: CommandContext,
+  type: Type,
+  record: RecordOf<Type>
+): Promise<void> {
   await insertRecord(context, type, record);
   // Inserting resets `createdAt`, `version` and `stamps`. The update continues from the original ones.
   updateRecord(context, type, record, {});

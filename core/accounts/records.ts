@@ -80,7 +80,7 @@ export const accountRecords = {
   account: defineRecord({ schema: accountSchema, indexes: ['userId'], getScope: getScopeFromFields }),
   transaction: defineRecord({
     schema: transactionSchema,
-    indexes: ['userId', 'accountId', 'linkedId', 'importId'],
+    indexes: ['userId', 'accountId', 'linkedId', 'recurrenceId', 'importId'],
     getScope: getScopeFromFields,
   }),
 };

@@ -64,7 +64,10 @@ export async function requireEditableTransaction(context: CommandContext, id: st
   return transaction;
 }
 
-export async function findContribution(context: CommandContext, { purpose, linkedId }: Transaction): Promise<Contribution | undefined> {
+export async function findContribution(
+  context: CommandContext,
+  { purpose, linkedId }: Transaction
+): Promise<Contribution | undefined> {
   return purpose === 'goal' && linkedId ? context.records.get('contribution', linkedId) : undefined;
 }
 

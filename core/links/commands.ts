@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 import type { Transaction } from '@/core/accounts/records';
 import { buildTransaction, isStandalone } from '@/core/accounts/transactions';
@@ -5,6 +6,7 @@ import type { CommandContext } from '@/core/commands/context';
 import { defineCommand } from '@/core/commands/definition';
 import { assertAllowed, Refusal } from '@/core/commands/refusal';
 import { appendRecord, requireOwnRecord, requireRecord, updateRecord } from '@/core/commands/write';
+import type { Expense } from '@/core/expenses/records';
 import { idInputSchema, idSchema, positiveAmountSchema } from '@/core/records/fields';
 import { findCategoryByName } from './categories';
 import { listEquivalentIds, selectOwnLink } from './lookup';
@@ -38,12 +40,16 @@ async function requireTarget(context: CommandContext, { targetType, targetId }: 
 }
 
 /** Any role will do, a former member and an archived group too, because nothing shared is written. */
-async function requireOwnPayment(context: CommandContext, target: LinkTarget): Promise<MemberPayment> {
+async function loadOwnPayment(context: CommandContext, target: LinkTarget): Promise<MemberPayment | null> {
   const memberships = await context.records.list('membership', 'userId', context.actorId);
   const member = memberships.find(({ teamId }) => teamId === target.teamId);
   assertAllowed(member);
   const { currency } = await requireRecord(context, 'team', target.teamId);
-  const payment = getMemberPayment(target, member.id, currency);
+  return getMemberPayment(target, member.id, currency);
+}
+
+async function requireOwnPayment(context: CommandContext, target: LinkTarget): Promise<MemberPayment> {
+  const payment = await loadOwnPayment(context, target);
   if (!payment) throw new Refusal(409, 'The group does not have you paying or receiving this');
   return payment;
 }
@@ -62,6 +68,10 @@ async function findOwnCategoryId(context: CommandContext, target: LinkTarget): P
   const groupCategory = await context.records.get('category', target.categoryId);
   const ownCategories = await context.records.list('category', 'userId', context.actorId);
   return findCategoryByName(ownCategories, groupCategory?.name)?.id ?? null;
+}
+
+function getRecurrenceId(target: LinkTarget): string | null {
+  return isExpense(target) ? target.recurrenceId : null;
 }
 
 /** Creates the actor's transaction for a shared record, or brings the existing one up to date. */
@@ -88,11 +98,37 @@ async function saveLink(context: CommandContext, input: z.output<typeof saveLink
     userId: context.actorId,
     purpose: PURPOSE_BY_TARGET_TYPE[input.targetType],
     linkedId: target.id,
+    recurrenceId: getRecurrenceId(target),
     date: target.date,
     note: target.note,
     categoryId: await findOwnCategoryId(context, target),
   });
   appendRecord(context, 'transaction', transaction);
+}
+
+/**
+ * Pays a repeated `expense` from the account that the actor paid the previous one from. Does nothing, and never
+ * refuses, if that needs a decision: the account is archived, or the amount is unknown in its currency.
+ */
+export async function repeatExpenseLink(
+  context: CommandContext,
+  expense: Expense,
+  previousDate: string
+): Promise<void> {
+  if (!expense.recurrenceId) return;
+  const transactions = await context.records.list('transaction', 'recurrenceId', expense.recurrenceId);
+  const latest = maxBy(
+    transactions.filter(({ userId, linkedId }) => userId === context.actorId && linkedId),
+    'date'
+  );
+  const latestExpense = latest?.linkedId ? await context.records.get('expense', latest.linkedId) : undefined;
+  if (!latest || !latestExpense || latestExpense.date < previousDate) return;
+
+  const account = await requireOwnRecord(context, 'account', latest.accountId);
+  const payment = await loadOwnPayment(context, expense);
+  if (!payment || account.archived || getLinkedMoney(payment, account.currency).linkedCurrency !== account.currency)
+    return;
+  await saveLink(context, { targetType: 'expense', targetId: expense.id, accountId: account.id, amount: null });
 }
 
 export const linkCommands = {
@@ -115,6 +151,7 @@ export const linkCommands = {
         ...getLinkedMoney(payment, currency),
         purpose: PURPOSE_BY_TARGET_TYPE[input.targetType],
         linkedId: target.id,
+        recurrenceId: getRecurrenceId(target) ?? transaction.recurrenceId,
       });
     },
   }),

@@ -5,7 +5,12 @@ import { compareNewestFirst, defineSortedList } from '@/core/records/projections
 import type { Settlement } from '@/core/settlements/records';
 import { getMemberPayment, isExpense, type LinkTarget, type MemberPayment } from './payments';
 
-const mergedClaimsByPayer = defineSortedList('settlement', 'fromId', compareNewestFirst, ({ status }) => status === 'merged');
+const mergedClaimsByPayer = defineSortedList(
+  'settlement',
+  'fromId',
+  compareNewestFirst,
+  ({ status }) => status === 'merged'
+);
 
 /** Returns the id of `target` and of the `claims` merged into it. A link to any of them is a link to `target`. */
 export function listEquivalentIds(target: LinkTarget, claims: readonly Settlement[]): string[] {

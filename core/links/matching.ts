@@ -18,7 +18,9 @@ export function findMatchingTransaction(
   };
   const candidates = view
     .list('transaction', 'accountId', account.id)
-    .filter(({ kind, amount, date }) => kind === expected.kind && amount === expected.amount && isInDateRange(date, dateRange))
+    .filter(
+      ({ kind, amount, date }) => kind === expected.kind && amount === expected.amount && isInDateRange(date, dateRange)
+    )
     .filter(isStandalone);
   return minBy(candidates, ({ date }) => Math.abs(Date.parse(date) - Date.parse(expected.date)));
 }

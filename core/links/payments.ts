@@ -23,6 +23,12 @@ export interface LinkedMoney {
   linkedCurrency: string;
 }
 
+/** Part of the input of `link.save`. `amount` is null if the shared record states it in the account's currency. */
+export interface AccountChoice {
+  accountId: string;
+  amount: number | null;
+}
+
 export function isExpense(target: LinkTarget): target is Expense {
   return 'shares' in target;
 }

@@ -2,7 +2,15 @@ import type { Account, Transaction } from '@/core/accounts/records';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { compareNewestFirst, defineSortedList } from '@/core/records/projections';
 import { findLinkedTransaction, findLinkTarget, findUserPayment } from './lookup';
-import { getLinkedMoney, isExpense, isLinkedToGroup, isReviewedFor, type LinkedMoney, type LinkTarget, type MemberPayment } from './payments';
+import {
+  getLinkedMoney,
+  isExpense,
+  isLinkedToGroup,
+  isReviewedFor,
+  type LinkedMoney,
+  type LinkTarget,
+  type MemberPayment,
+} from './payments';
 
 export const LINK_RECORD_TYPES = ['account', 'transaction', 'expense', 'settlement', 'team', 'membership'] as const;
 type LinkView = RecordView<(typeof LINK_RECORD_TYPES)[number]>;
@@ -11,8 +19,7 @@ type BrokenLinkReason = 'missing' | 'deleted' | 'notPayer' | 'declined' | 'withd
 
 /** A linked transaction that no longer agrees with its shared record. Derived, never stored. */
 export type LinkReview = { transaction: Transaction; account: Account } & (
-  | { reason: 'changed'; target: LinkTarget; payment: MemberPayment; money: LinkedMoney }
-  | { reason: BrokenLinkReason }
+  { reason: 'changed'; target: LinkTarget; payment: MemberPayment; money: LinkedMoney } | { reason: BrokenLinkReason }
 );
 
 const linkedTransactionsByDate = defineSortedList('transaction', 'userId', compareNewestFirst, isLinkedToGroup);
@@ -35,9 +42,13 @@ export function findLinkReview(view: LinkView, transaction: Transaction): LinkRe
     return { transaction, account, reason: 'duplicate' };
   }
   const money = getLinkedMoney(payment, account.currency);
-  return isReviewedFor(transaction, money) ? undefined : { transaction, account, reason: 'changed', target, payment, money };
+  return isReviewedFor(transaction, money)
+    ? undefined
+    : { transaction, account, reason: 'changed', target, payment, money };
 }
 
 export function listLinkReviews(view: LinkView, userId: string): LinkReview[] {
-  return view.project(linkedTransactionsByDate, userId).flatMap((transaction) => findLinkReview(view, transaction) ?? []);
+  return view
+    .project(linkedTransactionsByDate, userId)
+    .flatMap((transaction) => findLinkReview(view, transaction) ?? []);
 }

@@ -27,6 +27,17 @@ const MONTHLY_TRANSFERS = [
   [BROKERAGE_ID, 50_000, 6],
 ] as const;
 
+/** The household expenses that Ana paid, and the payments to her by days before today, as `seedGroups` creates them. */
+const HOUSEHOLD_BILLS = [
+  ['Rent', EVERYDAY_ID],
+  ['Weekly shop', CARD_ID],
+] as const;
+const HOUSEHOLD_REPAYMENTS = [
+  ['Ben', 4],
+  ['Cleo', 9],
+  ['Dev', 14],
+] as const;
+
 const getDayOfMonth = (dayOffset: number): number => Number(getDateFromToday(dayOffset).slice(-2));
 
 async function createAccounts(ana: SampleUser): Promise<void> {
@@ -101,9 +112,29 @@ async function seedMonth(ana: SampleUser, monthsAgo: number): Promise<void> {
   if (monthsAgo > 0) await addTransfer(CARD_ID, 48_000, -2);
 }
 
+async function linkHouseholdMonth(ana: SampleUser, monthsAgo: number): Promise<void> {
+  for (const [note, accountId] of HOUSEHOLD_BILLS) {
+    const targetId = getSampleId(`expense:${note}:${monthsAgo}`);
+    await ana.runCommand('link.save', { targetType: 'expense', targetId, accountId });
+  }
+  for (const [payer, daysAgo] of HOUSEHOLD_REPAYMENTS) {
+    const targetId = getSampleId(`payment:${payer}:${daysAgo + monthsAgo * 30}`);
+    await ana.runCommand('link.save', { targetType: 'settlement', targetId, accountId: EVERYDAY_ID });
+  }
+}
+
 export async function seedAccounts({ ana }: Sample): Promise<void> {
   await createAccounts(ana);
-  for (let monthsAgo = MONTH_COUNT - 1; monthsAgo >= 0; monthsAgo--) await seedMonth(ana, monthsAgo);
+  for (let monthsAgo = MONTH_COUNT - 1; monthsAgo >= 0; monthsAgo--) {
+    await seedMonth(ana, monthsAgo);
+    await linkHouseholdMonth(ana, monthsAgo);
+  }
+  await ana.runCommand('link.save', {
+    targetType: 'expense',
+    targetId: getSampleId('expense:train'),
+    accountId: CARD_ID,
+    amount: 27_915,
+  });
   await ana.runCommand('transaction.create', {
     id: getSampleId('transaction:refund'),
     accountId: CARD_ID,

@@ -13,7 +13,7 @@ CREATE TABLE "accounts" (
 	"last_four_digits" text,
 	"statement_day" smallint,
 	"due_day" smallint,
-	CONSTRAINT "accounts_type_check" CHECK ("accounts"."type" in ('cash', 'bank', 'credit', 'investment')),
+	CONSTRAINT "accounts_type_check" CHECK ("accounts"."type" in ('bank', 'cash', 'credit', 'investment')),
 	CONSTRAINT "accounts_credit_limit_check" CHECK ("accounts"."credit_limit" between 1 and 10000000000000),
 	CONSTRAINT "accounts_statement_day_check" CHECK ("accounts"."statement_day" between 1 and 31),
 	CONSTRAINT "accounts_due_day_check" CHECK ("accounts"."due_day" between 1 and 31)
@@ -623,6 +623,7 @@ CREATE INDEX "transactions_user_id_index" ON "transactions" USING btree ("user_i
 CREATE INDEX "transactions_account_id_index" ON "transactions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "transactions_category_id_index" ON "transactions" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "transactions_linked_id_index" ON "transactions" USING btree ("linked_id");--> statement-breakpoint
+CREATE INDEX "transactions_recurrence_id_index" ON "transactions" USING btree ("recurrence_id");--> statement-breakpoint
 CREATE INDEX "transactions_import_id_index" ON "transactions" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "activities_team_id_index" ON "activities" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "activities_debt_id_index" ON "activities" USING btree ("debt_id");--> statement-breakpoint

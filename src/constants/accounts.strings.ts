@@ -3,7 +3,12 @@ export const accountStrings = {
   newAccount: 'New account',
   newAccountDescription: 'Bank, cash, card or investment',
   types: { bank: 'Bank', cash: 'Cash', credit: 'Credit card', investment: 'Investment' },
-  typeSections: { bank: 'Bank accounts', cash: 'Cash in hand', credit: 'Credit cards', investment: 'Investment accounts' },
+  typeSections: {
+    bank: 'Bank accounts',
+    cash: 'Cash in hand',
+    credit: 'Credit cards',
+    investment: 'Investment accounts',
+  },
   archivedSection: { title: 'Archived', showEmpty: 'Show {{count}} empty', hideEmpty: 'Hide empty' },
   empty: {
     title: 'No accounts yet',
@@ -38,7 +43,14 @@ export const accountStrings = {
     Recurrences: 'Repeating',
   },
   categories: { title: 'My categories', description: 'For your own income and expenses' },
-  balance: { label: 'Balance', total: 'Total value', cash: 'Cash', holdings: 'Holdings', owed: 'owed', inCredit: 'in credit' },
+  balance: {
+    label: 'Balance',
+    total: 'Total value',
+    cash: 'Cash',
+    holdings: 'Holdings',
+    owed: 'owed',
+    inCredit: 'in credit',
+  },
   card: {
     owed: 'Owed',
     inCredit: 'In credit',
@@ -75,7 +87,12 @@ export const accountStrings = {
     editTitle: 'Edit account',
     type: 'Type',
     shortTypes: { bank: 'Bank', cash: 'Cash', credit: 'Card', investment: 'Investment' },
-    openingBalance: { bank: 'Opening balance', cash: 'Opening balance', credit: 'Owed at the start', investment: 'Opening cash' },
+    openingBalance: {
+      bank: 'Opening balance',
+      cash: 'Opening balance',
+      credit: 'Owed at the start',
+      investment: 'Opening cash',
+    },
     openingBalanceHint: 'Before the first transaction that you enter here',
     cardDetails: 'Card details',
     optional: 'Optional',
@@ -89,7 +106,12 @@ export const accountStrings = {
   },
   match: {
     title: 'Match my bank',
-    realBalance: { bank: 'Real balance today', cash: 'Real balance today', credit: 'Really owed today', investment: 'Real cash today' },
+    realBalance: {
+      bank: 'Real balance today',
+      cash: 'Real balance today',
+      credit: 'Really owed today',
+      investment: 'Real cash today',
+    },
     recorded: 'In Tallykin',
     difference: 'Difference',
     explanation: 'The difference is recorded as an adjustment. It is neither spending nor income.',
@@ -143,7 +165,11 @@ export const accountStrings = {
   },
   detail: {
     title: 'Transaction',
-    deletedToasts: { transfer: 'Transfer deleted from both accounts', goal: 'Deleted, also from its goal', other: 'Transaction deleted' },
+    deletedToasts: {
+      transfer: 'Transfer deleted from both accounts',
+      goal: 'Deleted, also from its goal',
+      other: 'Transaction deleted',
+    },
     repayment: 'Neither spending nor income',
     goal: 'Goal',
     holding: 'Change this trade from its holding',

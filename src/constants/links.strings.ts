@@ -14,7 +14,10 @@ export const linkStrings = {
   split: 'Split with a group',
   splitDescription: 'Only your share will count as spending',
   review: {
-    changed: { expense: 'The group now says you paid {{amount}}', income: 'The group now says you received {{amount}}' },
+    changed: {
+      expense: 'The group now says you paid {{amount}}',
+      income: 'The group now says you received {{amount}}',
+    },
     reasons: {
       missing: 'No longer in the group',
       deleted: 'Deleted from the group',

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
-import { ACCOUNT_CHILD_TYPES } from '@/core/accounts/accountCommands';
 import { getAccountBalance, getBalanceOnDate } from '@/core/accounts/balances';
 import { findLastSourceAccountId, getCardBill, type CardBill } from '@/core/accounts/cardBills';
 import { computeNetWorth, NET_WORTH_RECORD_TYPES, type NetWorth } from '@/core/accounts/netWorth';
 import { accountTypeSchema, type Account } from '@/core/accounts/records';
+import { ACCOUNT_REFERENCE_TYPES, isAccountUsed } from '@/core/accounts/usage';
 import { getHoldingsValue } from '@/core/investments/portfolio';
 import { useCurrentUser, useUserId } from './useCurrentUser';
 import { useRecordView } from './useRecordView';
@@ -14,7 +14,12 @@ import { useToday } from './useToday';
 export function useAccounts(): Account[] {
   const accounts = useRecordView('account').list('account', 'userId', useUserId());
   return useMemo(
-    () => sortBy(accounts, ({ type }) => accountTypeSchema.options.indexOf(type), ({ name }) => name.toLowerCase()),
+    () =>
+      sortBy(
+        accounts,
+        ({ type }) => accountTypeSchema.options.indexOf(type),
+        ({ name }) => name.toLowerCase()
+      ),
     [accounts]
   );
 }
@@ -32,7 +37,10 @@ export interface AccountValue {
 
 export function useAccountValues(): (account: Account) => AccountValue {
   const view = useRecordView('account', 'transaction', 'holding', 'trade');
-  return (account) => ({ balance: getAccountBalance(view, account), holdingsValue: getHoldingsValue(view, account.id) });
+  return (account) => ({
+    balance: getAccountBalance(view, account),
+    holdingsValue: getHoldingsValue(view, account.id),
+  });
 }
 
 export function useBalanceToday(account: Account): number {
@@ -40,9 +48,11 @@ export function useBalanceToday(account: Account): number {
 }
 
 export function useAccountUsage(accountId: string): { isUsed: boolean; hasHoldings: boolean } {
-  const view = useRecordView(...ACCOUNT_CHILD_TYPES);
-  const usedTypes = ACCOUNT_CHILD_TYPES.filter((type) => view.list(type, 'accountId', accountId).length > 0);
-  return { isUsed: usedTypes.length > 0, hasHoldings: usedTypes.includes('holding') };
+  const view = useRecordView(...ACCOUNT_REFERENCE_TYPES);
+  return {
+    isUsed: isAccountUsed(view, accountId),
+    hasHoldings: view.list('holding', 'accountId', accountId).length > 0,
+  };
 }
 
 /** The user's own currency comes first. Never empty. */
@@ -68,7 +78,10 @@ export function useDueCardBills(): CardBill[] {
   const today = useToday();
   return useMemo(() => {
     const bills = accounts.flatMap((account) => getCardBill(view, account, today) ?? []);
-    return sortBy(bills.filter(({ status }) => status === 'dueSoon' || status === 'overdue'), 'dueDate');
+    return sortBy(
+      bills.filter(({ status }) => status === 'dueSoon' || status === 'overdue'),
+      'dueDate'
+    );
   }, [view, accounts, today]);
 }
 

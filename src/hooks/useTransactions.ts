@@ -52,7 +52,11 @@ export function isFilterActive({ query, ...criteria }: TransactionFilter): boole
   return query.trim() !== '' || Object.values(criteria).some((value) => value !== undefined);
 }
 
-function createQueryPredicate(query: string, accounts: readonly Account[], categories: readonly Category[]): TransactionPredicate {
+function createQueryPredicate(
+  query: string,
+  accounts: readonly Account[],
+  categories: readonly Category[]
+): TransactionPredicate {
   const text = normalizeSearchText(query);
   const amountsByAccountId = new Map(accounts.map(({ id, currency }) => [id, parseAmount(query, currency, LOCALE)]));
   const categoryIds = new Set<string | null>(
@@ -65,10 +69,14 @@ function createQueryPredicate(query: string, accounts: readonly Account[], categ
     normalizeSearchText(note).includes(text);
 }
 
-function matchesCriteria(transaction: Transaction, { accountId, categoryId, entryType, dateRange }: TransactionFilter): boolean {
+function matchesCriteria(
+  transaction: Transaction,
+  { accountId, categoryId, entryType, dateRange }: TransactionFilter
+): boolean {
   return (
     (!accountId || transaction.accountId === accountId) &&
-    (categoryId === undefined || (transaction.categoryId === categoryId && canHaveCategory(getEntryType(transaction)))) &&
+    (categoryId === undefined ||
+      (transaction.categoryId === categoryId && canHaveCategory(getEntryType(transaction)))) &&
     (!entryType || getEntryType(transaction) === entryType) &&
     (!dateRange || isInDateRange(transaction.date, dateRange))
   );
@@ -99,10 +107,13 @@ export function useTransactionList(account: Account | undefined, filter: Transac
   const categories = useCategoryList(null);
 
   return useMemo(() => {
-    const transactions = account ? view.project(accountTransactionsByDate, account.id) : view.project(userTransactionsByDate, userId);
+    const transactions = account
+      ? view.project(accountTransactionsByDate, account.id)
+      : view.project(userTransactionsByDate, userId);
     const closingBalance = account && getAccountBalance(view, account);
     const matchesQuery = createQueryPredicate(filter.query, accounts, categories);
-    const isListed: TransactionPredicate = (transaction) => matchesCriteria(transaction, filter) && matchesQuery(transaction);
+    const isListed: TransactionPredicate = (transaction) =>
+      matchesCriteria(transaction, filter) && matchesQuery(transaction);
     const changes = isFilterActive(filter)
       ? changeByAccountMonth.createAccumulator(transactions.filter(isListed)).createSnapshot()
       : view.project(changeByAccountMonth, userId);

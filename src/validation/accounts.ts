@@ -26,7 +26,8 @@ function readDayField(context: z.RefinementCtx, path: 'statementDay' | 'dueDay',
   if (fields.statementDay === '' && fields.dueDay === '') return null;
   const day = Number(fields[path]);
   if (fields[path] === '') addFieldIssue(context, path, t('accounts:form.needsBothDays'));
-  else if (!accountSchema.shape[path].safeParse(day).success) addFieldIssue(context, path, t('accounts:form.invalidDay'));
+  else if (!accountSchema.shape[path].safeParse(day).success)
+    addFieldIssue(context, path, t('accounts:form.invalidDay'));
   return day;
 }
 
@@ -48,12 +49,17 @@ export const accountFormSchema = cardFieldsSchema
     name,
     type,
     currency,
-    openingBalance: convertDisplayedBalance(type, readAmountField(context, 'openingBalance', openingBalance || '0', currency, 'any')),
+    openingBalance: convertDisplayedBalance(
+      type,
+      readAmountField(context, 'openingBalance', openingBalance || '0', currency, 'any')
+    ),
     ...(type === 'credit' ? readCardFields(context, cardFields, currency) : NO_CARD_DETAILS),
   }));
 export type AccountDraft = z.output<typeof accountFormSchema>;
 
-export function getAccountFormValues(account: Pick<Account, 'type' | 'currency'> & Partial<Account>): z.input<typeof accountFormSchema> {
+export function getAccountFormValues(
+  account: Pick<Account, 'type' | 'currency'> & Partial<Account>
+): z.input<typeof accountFormSchema> {
   const { type, currency, openingBalance } = account;
   return {
     name: account.name ?? '',
@@ -68,7 +74,10 @@ export function getAccountFormValues(account: Pick<Account, 'type' | 'currency'>
 }
 
 /** Outputs the real balance, negative for money owed. */
-export function createRealBalanceFormSchema({ type, currency }: Account): z.ZodType<{ balance: number }, { balance: string }> {
+export function createRealBalanceFormSchema({
+  type,
+  currency,
+}: Account): z.ZodType<{ balance: number }, { balance: string }> {
   return z.object({ balance: z.string() }).transform(({ balance }, context) => ({
     balance: convertDisplayedBalance(type, readAmountField(context, 'balance', balance, currency, 'any')),
   }));

@@ -46,5 +46,9 @@ export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill)
     note: prefill.note ?? '',
     categoryId: prefill.categoryId ?? null,
     date: prefill.date ?? getToday(),
+    accountId: null,
+    accountAmount: '',
+    receipts: [],
+    frequency: null,
   };
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
+import type { Account } from '@/core/accounts/records';
 import { splitModeSchema, type ExpenseMoney, type Participant } from '@/core/expenses/records';
 import { findConversionError, findPayerError, findSplitError } from '@/core/expenses/split';
+import type { AccountChoice } from '@/core/links/payments';
 import { currencySchema, dateSchema, noteSchema } from '@/core/records/fields';
+import { frequencySchema, type Frequency } from '@/core/recurrences/records';
+import { draftFilesSchema, type DraftFile } from './attachments';
+import { accountChoiceFieldsSchema, readAccountChoice } from './links';
 import { addFieldIssue, checkAmountText, checkDecimalText } from './numbers';
 
 /** The value of `payerId` while each payer's amount is entered separately. */
@@ -34,6 +39,9 @@ const expenseFieldsSchema = moneyFieldsSchema.extend({
   note: noteSchema,
   categoryId: z.string().nullable(),
   date: dateSchema,
+  ...accountChoiceFieldsSchema.shape,
+  receipts: draftFilesSchema,
+  frequency: frequencySchema.nullable(),
 });
 export type ExpenseFormValues = z.infer<typeof expenseFieldsSchema>;
 
@@ -42,6 +50,14 @@ export interface ExpenseDraft {
   note: string;
   categoryId: string | null;
   date: string;
+}
+
+/** What the form collects besides the shared expense itself. */
+export interface ExpenseExtras {
+  /** Null if the user chose no account, and undefined if none was offered. */
+  accountChoice: AccountChoice | null | undefined;
+  receipts: DraftFile[];
+  frequency: Frequency | null;
 }
 
 export interface MoneyReading {
@@ -107,10 +123,23 @@ export function readMoneyFields(fields: MoneyFields, groupCurrency: string): Mon
   return { money: { ...money, participants: participants.filter(({ value }) => value !== '0') }, errors };
 }
 
-export function createExpenseFormSchema(groupCurrency: string): z.ZodType<ExpenseDraft, ExpenseFormValues> {
-  return expenseFieldsSchema.transform(({ note, categoryId, date, ...moneyFields }, context) => {
-    const { money, errors } = readMoneyFields(moneyFields, groupCurrency);
+export function isPayer({ payerId, rows, currency }: MoneyFields, memberId: string): boolean {
+  if (payerId !== SEVERAL_PAYERS) return payerId === memberId;
+  return rows.some((row) => row.memberId === memberId && checkAmountText(row.paid, currency).value > 0);
+}
+
+/** `paidFrom.accounts` are offered while the member `paidFrom.memberId` is a payer. */
+export function createExpenseFormSchema(
+  groupCurrency: string,
+  paidFrom?: { memberId: string; accounts: readonly Account[] }
+): z.ZodType<ExpenseDraft & { extras: ExpenseExtras }, ExpenseFormValues> {
+  return expenseFieldsSchema.transform(({ note, categoryId, date, receipts, frequency, ...fields }, context) => {
+    const { money, errors } = readMoneyFields(fields, groupCurrency);
     for (const [path, message] of errors) addFieldIssue(context, path, message);
-    return { money, note, categoryId, date };
+    const offersAccounts = paidFrom !== undefined && isPayer(fields, paidFrom.memberId);
+    const accountChoice = offersAccounts
+      ? readAccountChoice(context, fields, paidFrom.accounts, [money.currency, groupCurrency])
+      : undefined;
+    return { money, note, categoryId, date, extras: { accountChoice, receipts, frequency } };
   });
 }

@@ -1,18 +1,13 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 import type { Account } from '@/core/accounts/records';
+import type { AccountChoice } from '@/core/links/payments';
 import { toAmountText } from '@/src/utils/format';
 import { addFieldIssue, readAmountField } from './numbers';
 
 /** The "paid from" or "received into" fields, which several forms include. */
 export const accountChoiceFieldsSchema = z.object({ accountId: z.string().nullable(), accountAmount: z.string() });
 export type AccountChoiceFields = z.infer<typeof accountChoiceFieldsSchema>;
-
-/** Part of the input of `link.save`. `amount` is null if the shared record states it in the account's currency. */
-export interface AccountChoice {
-  accountId: string;
-  amount: number | null;
-}
 
 /** `knownCurrencies` are those in which the shared record states the payment. */
 export function needsAccountAmount(account: Account, knownCurrencies: readonly string[]): boolean {
@@ -34,7 +29,9 @@ export function readAccountChoice(
   if (!account) return null;
   return {
     accountId: account.id,
-    amount: needsAccountAmount(account, knownCurrencies) ? readAmountField(context, 'accountAmount', accountAmount, account.currency) : null,
+    amount: needsAccountAmount(account, knownCurrencies)
+      ? readAmountField(context, 'accountAmount', accountAmount, account.currency)
+      : null,
   };
 }
 

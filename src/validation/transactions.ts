@@ -39,7 +39,10 @@ export function findAccountCurrency(accounts: readonly Account[], accountId: str
   return accounts.find(({ id }) => id === accountId)?.currency;
 }
 
-export function getTransactionFormValues(accounts: readonly Account[], prefill: TransactionPrefill): TransactionFormValues {
+export function getTransactionFormValues(
+  accounts: readonly Account[],
+  prefill: TransactionPrefill
+): TransactionFormValues {
   const currency = findAccountCurrency(accounts, prefill.accountId);
   const receivedCurrency = findAccountCurrency(accounts, prefill.toAccountId);
   const otherAccounts = accounts.filter(({ id }) => id !== prefill.accountId);
@@ -57,23 +60,36 @@ export function getTransactionFormValues(accounts: readonly Account[], prefill: 
   };
 }
 
-export function createTransactionFormSchema(accounts: readonly Account[]): z.ZodType<TransactionDraft, TransactionFormValues> {
+export function createTransactionFormSchema(
+  accounts: readonly Account[]
+): z.ZodType<TransactionDraft, TransactionFormValues> {
   return transactionFieldsSchema.transform((fields, context) => {
     const currency = findAccountCurrency(accounts, fields.accountId);
     if (!currency) {
       addFieldIssue(context, 'accountId', t('accounts:entry.chooseAccount'));
       return z.NEVER;
     }
-    const draft = { ...fields, amount: readAmountField(context, 'amount', fields.amount, currency), receivedAmount: null };
+    const draft = {
+      ...fields,
+      amount: readAmountField(context, 'amount', fields.amount, currency),
+      receivedAmount: null,
+    };
     if (fields.entryType !== 'transfer') return draft;
 
     const receivedCurrency = findAccountCurrency(accounts, fields.toAccountId);
     if (!receivedCurrency || fields.toAccountId === fields.accountId) {
-      addFieldIssue(context, 'toAccountId', t(receivedCurrency ? 'accounts:entry.chooseOtherAccount' : 'accounts:entry.chooseAccount'));
+      addFieldIssue(
+        context,
+        'toAccountId',
+        t(receivedCurrency ? 'accounts:entry.chooseOtherAccount' : 'accounts:entry.chooseAccount')
+      );
       return z.NEVER;
     }
     if (receivedCurrency === currency) return draft;
-    return { ...draft, receivedAmount: readAmountField(context, 'receivedAmount', fields.receivedAmount, receivedCurrency) };
+    return {
+      ...draft,
+      receivedAmount: readAmountField(context, 'receivedAmount', fields.receivedAmount, receivedCurrency),
+    };
   });
 }
 
@@ -106,7 +122,13 @@ export function buildCreateCall(id: string, draft: TransactionDraft): CommandCal
 /** The call holds only the fields in which `draft` differs from `original`. */
 export function buildUpdateCall(id: string, original: TransactionDraft, draft: TransactionDraft): CommandCall {
   if (draft.entryType === 'transfer') {
-    return { type: 'transfer.update', input: { id, ...pickChangedFields(toTransferFields(original), toTransferFields(draft)) } };
+    return {
+      type: 'transfer.update',
+      input: { id, ...pickChangedFields(toTransferFields(original), toTransferFields(draft)) },
+    };
   }
-  return { type: 'transaction.update', input: { id, ...pickChangedFields(toTransactionFields(original), toTransactionFields(draft)) } };
+  return {
+    type: 'transaction.update',
+    input: { id, ...pickChangedFields(toTransactionFields(original), toTransactionFields(draft)) },
+  };
 }

@@ -59,6 +59,7 @@ export const transactions = pgTable(
     index().on(table.accountId),
     index().on(table.categoryId),
     index().on(table.linkedId),
+    index().on(table.recurrenceId),
     index().on(table.importId),
     checkEnum(table.kind, transactionKindSchema),
     checkEnum(table.purpose, transactionPurposeSchema),

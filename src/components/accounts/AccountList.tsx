@@ -27,11 +27,15 @@ function ArchivedSection({ accounts }: { accounts: readonly Account[] }): ReactN
     return balance === 0 && holdingsValue === 0;
   });
   const listedAccounts = showsEmpty ? [...fundedAccounts, ...emptyAccounts] : fundedAccounts;
-  const toggleLabel = showsEmpty ? t('archivedSection.hideEmpty') : t('archivedSection.showEmpty', { count: emptyAccounts.length });
+  const toggleLabel = showsEmpty
+    ? t('archivedSection.hideEmpty')
+    : t('archivedSection.showEmpty', { count: emptyAccounts.length });
   return (
     <Section
       title={t('archivedSection.title')}
-      trailing={emptyAccounts.length > 0 && <LinkButton label={toggleLabel} onPress={() => setShowsEmpty(!showsEmpty)} />}
+      trailing={
+        emptyAccounts.length > 0 && <LinkButton label={toggleLabel} onPress={() => setShowsEmpty(!showsEmpty)} />
+      }
     >
       {listedAccounts.length > 0 && <AccountRows accounts={listedAccounts} />}
     </Section>

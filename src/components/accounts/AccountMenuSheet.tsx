@@ -17,7 +17,8 @@ export function AccountMenuSheet({ account }: { account: Account }): ReactNode {
   const restoreAccount = (): Promise<boolean> => tryCommand('account.update', { id, archived: false });
 
   async function archiveAccount(): Promise<void> {
-    if (await tryCommand('account.update', { id, archived: true })) showUndoToast(t('menu.archivedToast', { name }), restoreAccount);
+    if (await tryCommand('account.update', { id, archived: true }))
+      showUndoToast(t('menu.archivedToast', { name }), restoreAccount);
   }
 
   async function deleteAccount(): Promise<void> {
@@ -40,10 +41,19 @@ export function AccountMenuSheet({ account }: { account: Account }): ReactNode {
           description: t('menu.matchDescription'),
           onPress: () => showOverlay(<MatchBalanceSheet account={account} />),
         },
-        !archived && { icon: 'document-attach-outline', label: t('menu.import'), onPress: () => openScreen('StatementImport', { accountId: id }) },
+        !archived && {
+          icon: 'document-attach-outline',
+          label: t('menu.import'),
+          onPress: () => openScreen('StatementImport', { accountId: id }),
+        },
         archived
           ? { icon: 'arrow-undo-outline', label: t('common:restore'), onPress: restoreAccount }
-          : { icon: 'archive-outline', label: t('common:archive'), description: t('menu.archiveDescription'), onPress: archiveAccount },
+          : {
+              icon: 'archive-outline',
+              label: t('common:archive'),
+              description: t('menu.archiveDescription'),
+              onPress: archiveAccount,
+            },
         !isUsed && { icon: 'trash-outline', label: t('menu.delete'), isDestructive: true, onPress: deleteAccount },
       ]}
     />

@@ -3,7 +3,13 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { accountTypeSchema, type Account, type AccountType } from '@/core/accounts/records';
-import { FormCurrencyField, FormNumberField, FormSegmentedField, FormSheet, FormTextField } from '@/src/components/form';
+import {
+  FormCurrencyField,
+  FormNumberField,
+  FormSegmentedField,
+  FormSheet,
+  FormTextField,
+} from '@/src/components/form';
 import { Inline, Section, Text } from '@/src/components/ui';
 import { useAccountUsage } from '@/src/hooks/useAccounts';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -16,17 +22,44 @@ import { accountFormSchema, getAccountFormValues, type AccountDraft } from '@/sr
 
 const DAY_FIELDS = ['statementDay', 'dueDay'] as const;
 
-function CardFields({ control }: { control: Control<z.input<typeof accountFormSchema>, unknown, AccountDraft> }): ReactNode {
+function CardFields({
+  control,
+}: {
+  control: Control<z.input<typeof accountFormSchema>, unknown, AccountDraft>;
+}): ReactNode {
   const { t } = useTranslation('accounts');
   return (
-    <Section title={t('form.cardDetails')} trailing={<Text variant="caption" color="muted">{t('form.optional')}</Text>}>
+    <Section
+      title={t('form.cardDetails')}
+      trailing={
+        <Text variant="caption" color="muted">
+          {t('form.optional')}
+        </Text>
+      }
+    >
       <Inline gap="sm" align="flex-start">
         <FormNumberField control={control} name="creditLimit" label={t('form.creditLimit')} grows />
-        <FormTextField control={control} name="lastFourDigits" label={t('form.lastFourDigits')} keyboardType="number-pad" maxLength={4} grows />
+        <FormTextField
+          control={control}
+          name="lastFourDigits"
+          label={t('form.lastFourDigits')}
+          keyboardType="number-pad"
+          maxLength={4}
+          grows
+        />
       </Inline>
       <Inline gap="sm" align="flex-start">
         {DAY_FIELDS.map((name) => (
-          <FormTextField key={name} control={control} name={name} label={t(`form.${name}`)} placeholder={t('form.dayPlaceholder')} keyboardType="number-pad" maxLength={2} grows />
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`form.${name}`)}
+            placeholder={t('form.dayPlaceholder')}
+            keyboardType="number-pad"
+            maxLength={2}
+            grows
+          />
         ))}
       </Inline>
     </Section>
@@ -46,7 +79,10 @@ export function AccountSheet({ account, type: initialType = 'bank' }: AccountShe
   const user = useCurrentUser();
   const [id] = useState(() => account?.id ?? createId());
   const { isUsed, hasHoldings } = useAccountUsage(id);
-  const form = useSchemaForm(accountFormSchema, getAccountFormValues(account ?? { type: initialType, currency: user.currency }));
+  const form = useSchemaForm(
+    accountFormSchema,
+    getAccountFormValues(account ?? { type: initialType, currency: user.currency })
+  );
   const { control } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
 

@@ -21,11 +21,18 @@ function BalanceCard({ account, balance, holdingsValue }: { account: Account } &
     <Card>
       <Inline gap="sm" justify="space-between" wraps>
         <Stack>
-          <Text variant="caption" color="muted">{t(isInvestment ? 'balance.total' : 'balance.label')}</Text>
+          <Text variant="caption" color="muted">
+            {t(isInvestment ? 'balance.total' : 'balance.label')}
+          </Text>
           <LeadAmount color={total < 0 ? 'negative' : 'text'}>{formatMoney(total, currency)}</LeadAmount>
         </Stack>
         {!account.archived && (
-          <Button isSmall variant="outline" label={t('entryTypes.transfer')} onPress={() => showOverlay(<TransferSheet {...transferDirection} />)} />
+          <Button
+            isSmall
+            variant="outline"
+            label={t('entryTypes.transfer')}
+            onPress={() => showOverlay(<TransferSheet {...transferDirection} />)}
+          />
         )}
       </Inline>
       {isInvestment && (
@@ -54,7 +61,10 @@ export function AccountSummary({ account }: { account: Account }): ReactNode {
           tone="warning"
           icon="archive-outline"
           message={t('menu.archivedNotice')}
-          action={{ label: t('common:restore'), onPress: () => tryCommand('account.update', { id: account.id, archived: false }) }}
+          action={{
+            label: t('common:restore'),
+            onPress: () => tryCommand('account.update', { id: account.id, archived: false }),
+          }}
         />
       )}
       {account.type === 'credit' ? (

@@ -36,7 +36,9 @@ export function CardBillCard({ account, balance }: { account: Account; balance: 
           <Button
             label={t('card.payBill')}
             variant={bill?.status === 'paid' ? 'outline' : 'solid'}
-            onPress={() => showOverlay(<TransferSheet title={t('card.payBill')} toAccountId={account.id} amount={payableAmount} />)}
+            onPress={() =>
+              showOverlay(<TransferSheet title={t('card.payBill')} toAccountId={account.id} amount={payableAmount} />)
+            }
           />
         )}
       </Inline>

@@ -21,7 +21,9 @@ export function CardBillRow({ bill }: { bill: CardBill }): ReactNode {
           isSmall
           label={t('card.payBill')}
           accessibilityLabel={t('card.payBillOf', { name })}
-          onPress={() => showOverlay(<TransferSheet title={t('card.payBill')} toAccountId={id} amount={bill.amountDue} />)}
+          onPress={() =>
+            showOverlay(<TransferSheet title={t('card.payBill')} toAccountId={id} amount={bill.amountDue} />)
+          }
         />
       }
       onPress={() => openScreen('Account', { accountId: id })}

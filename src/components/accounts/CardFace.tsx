@@ -17,7 +17,9 @@ function LimitUse({ limit, balance, currency }: { limit: number; balance: number
           {t('card.limitUse', { percent, limit: formatMoney(limit, currency) })}
         </Text>
         <Text variant={availableAmount < 0 ? 'captionStrong' : 'caption'} color="onGradient">
-          {t(availableAmount < 0 ? 'card.overLimit' : 'card.available', { amount: formatMoney(Math.abs(availableAmount), currency) })}
+          {t(availableAmount < 0 ? 'card.overLimit' : 'card.available', {
+            amount: formatMoney(Math.abs(availableAmount), currency),
+          })}
         </Text>
       </Inline>
     </Stack>

@@ -9,13 +9,19 @@ import { useRecord } from '@/src/hooks/useRecordView';
 import { buildUpdateCall, findAccountCurrency, type TransactionDraft } from '@/src/validation/transactions';
 import { TransactionFormSheet } from './form/TransactionFormSheet';
 
-function toDraft(accounts: readonly Account[], transaction: Transaction, otherLeg: Transaction | undefined): TransactionDraft {
+function toDraft(
+  accounts: readonly Account[],
+  transaction: Transaction,
+  otherLeg: Transaction | undefined
+): TransactionDraft {
   const isIncomingLeg = otherLeg !== undefined && transaction.kind === 'transfer_in';
   const [source, destination] = isIncomingLeg ? [otherLeg, transaction] : [transaction, otherLeg];
   const { accountId, amount, note, categoryId, date } = source;
-  const isSameCurrency = findAccountCurrency(accounts, accountId) === findAccountCurrency(accounts, destination?.accountId);
+  const isSameCurrency =
+    findAccountCurrency(accounts, accountId) === findAccountCurrency(accounts, destination?.accountId);
   return {
-    entryType: getEntryType(source),
+    // An imported transfer can lack its other leg. It then has the same fields as an adjustment.
+    entryType: source.purpose === 'transfer' && !destination ? 'adjustment' : getEntryType(source),
     accountId,
     amount,
     note,

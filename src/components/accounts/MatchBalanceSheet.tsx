@@ -43,11 +43,24 @@ export function MatchBalanceSheet({ account }: { account: Account }): ReactNode 
 
   return (
     <FormSheet title={t('match.title')} form={form} onSubmit={saveAdjustment}>
-      <FormNumberField control={form.control} name="balance" label={t(`match.realBalance.${type}`)} unit={currency} allowsNegative autoFocus />
+      <FormNumberField
+        control={form.control}
+        name="balance"
+        label={t(`match.realBalance.${type}`)}
+        unit={currency}
+        allowsNegative
+        autoFocus
+      />
       <Stack>
-        <KeyValueRow label={t('match.recorded')} value={formatMoney(convertDisplayedBalance(type, recordedBalance), currency)} />
+        <KeyValueRow
+          label={t('match.recorded')}
+          value={formatMoney(convertDisplayedBalance(type, recordedBalance), currency)}
+        />
         <Divider />
-        <KeyValueRow label={t('match.difference')} value={formatSignedMoney(convertDisplayedBalance(type, typedBalance - recordedBalance), currency)} />
+        <KeyValueRow
+          label={t('match.difference')}
+          value={formatSignedMoney(convertDisplayedBalance(type, typedBalance - recordedBalance), currency)}
+        />
       </Stack>
       <Notice message={t('match.explanation')} />
     </FormSheet>

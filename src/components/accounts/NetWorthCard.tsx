@@ -34,7 +34,10 @@ export function NetWorthCard(): ReactNode {
           <LeadAmount>{formatMoney(primary.total, primary.currency)}</LeadAmount>
         </Stack>
         {Object.keys(primary.parts).length > 0 && (
-          <LinkButton label={t(showsParts ? 'netWorth.hideParts' : 'netWorth.showParts')} onPress={() => setShowsParts(!showsParts)} />
+          <LinkButton
+            label={t(showsParts ? 'netWorth.hideParts' : 'netWorth.showParts')}
+            onPress={() => setShowsParts(!showsParts)}
+          />
         )}
       </Inline>
       {showsParts && <NetWorthParts netWorth={primary} />}
@@ -42,7 +45,9 @@ export function NetWorthCard(): ReactNode {
         <Fragment key={netWorth.currency}>
           <Divider />
           <Inline gap="sm" justify="space-between" wraps>
-            <Text variant="caption" color="muted">{t('netWorth.titleIn', { currency: netWorth.currency })}</Text>
+            <Text variant="caption" color="muted">
+              {t('netWorth.titleIn', { currency: netWorth.currency })}
+            </Text>
             <Text variant="heading">{formatMoney(netWorth.total, netWorth.currency)}</Text>
           </Inline>
           {showsParts && <NetWorthParts netWorth={netWorth} />}

@@ -12,7 +12,12 @@ import { formatSignedMoney } from '@/src/utils/format';
 import { ACCOUNT_APPEARANCES } from './accountAppearance';
 import { ENTRY_APPEARANCES, useTransactionDescription } from './useTransactionDescription';
 
-const ACCOUNT_LABEL_KEYS = { income: 'account', expense: 'account', transfer_out: 'entry.from', transfer_in: 'entry.to' } as const;
+const ACCOUNT_LABEL_KEYS = {
+  income: 'account',
+  expense: 'account',
+  transfer_out: 'entry.from',
+  transfer_in: 'entry.to',
+} as const;
 
 function TransactionAccountRow({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation('accounts');
@@ -53,14 +58,30 @@ export function RelatedRecordRows({ transaction }: { transaction: Transaction })
           title={group.team.name}
           subtitle={isExpense(target) ? detail : t('detail.repayment')}
           hasChevron
-          onPress={() => (isExpense(target) ? openScreen('Expense', { expenseId: target.id }) : openScreen('Payment', { settlementId: target.id }))}
+          onPress={() =>
+            isExpense(target)
+              ? openScreen('Expense', { expenseId: target.id })
+              : openScreen('Payment', { settlementId: target.id })
+          }
         />
       )}
       {goal && (
-        <ListRow {...ENTRY_APPEARANCES.goal} title={goal.name} subtitle={t('detail.goal')} hasChevron onPress={() => openScreen('Goal', { goalId: goal.id })} />
+        <ListRow
+          {...ENTRY_APPEARANCES.goal}
+          title={goal.name}
+          subtitle={t('detail.goal')}
+          hasChevron
+          onPress={() => openScreen('Goal', { goalId: goal.id })}
+        />
       )}
       {holding && (
-        <ListRow {...ENTRY_APPEARANCES.trade} title={holding.symbol} subtitle={t('detail.holding')} hasChevron onPress={() => openScreen('Holding', { holdingId: holding.id })} />
+        <ListRow
+          {...ENTRY_APPEARANCES.trade}
+          title={holding.symbol}
+          subtitle={t('detail.holding')}
+          hasChevron
+          onPress={() => openScreen('Holding', { holdingId: holding.id })}
+        />
       )}
     </RowGroup>
   );

@@ -13,7 +13,13 @@ function describeCreation({ recurrenceId, importId }: Transaction): string {
   return t(importId ? 'accounts:history.imported' : 'accounts:history.created');
 }
 
-export function TransactionHistory({ transaction, account }: { transaction: Transaction; account: Account }): ReactNode {
+export function TransactionHistory({
+  transaction,
+  account,
+}: {
+  transaction: Transaction;
+  account: Account;
+}): ReactNode {
   const accounts = useAccounts();
   const categories = useCategoryList(null);
 
@@ -32,7 +38,8 @@ export function TransactionHistory({ transaction, account }: { transaction: Tran
 
   function describeActivity({ action, before, after }: Activity): string {
     if (action === 'deleted' || action === 'restored') return t(`accounts:history.${action}`);
-    if (action === 'conflict') return t('activity:conflict', { kept: describeValues(after), lost: describeValues(before) });
+    if (action === 'conflict')
+      return t('activity:conflict', { kept: describeValues(after), lost: describeValues(before) });
     return t('accounts:history.updated', { before: describeValues(before), after: describeValues(after) });
   }
 

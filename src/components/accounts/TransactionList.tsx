@@ -20,24 +20,35 @@ export function TransactionList({ account, filter, header }: TransactionListProp
   const { items, getMonthTotals } = useTransactionList(account, deferredFilter);
 
   function formatMonthTotal(month: string): string {
-    return joinDetails(...Array.from(getMonthTotals(month), ([currency, amount]) => formatSignedMoney(amount, currency)));
+    return joinDetails(
+      ...Array.from(getMonthTotals(month), ([currency, amount]) => formatSignedMoney(amount, currency))
+    );
   }
 
   return (
     <MonthList
       items={items}
-      renderRow={({ transaction, runningBalance }) => <TransactionRow transaction={transaction} runningBalance={runningBalance} />}
+      renderRow={({ transaction, runningBalance }) => (
+        <TransactionRow transaction={transaction} runningBalance={runningBalance} />
+      )}
       formatMonthTotal={formatMonthTotal}
       header={header}
       emptyState={
         isFilterActive(deferredFilter) ? (
-          <EmptyState icon="search-outline" title={t('common:noMatches.title')} message={t('common:noMatches.message')} />
+          <EmptyState
+            icon="search-outline"
+            title={t('common:noMatches.title')}
+            message={t('common:noMatches.message')}
+          />
         ) : (
           <EmptyState
             icon="receipt-outline"
             title={t('list.empty.title')}
             message={t('list.empty.message')}
-            action={{ label: t('list.empty.action'), onPress: () => showOverlay(<TransactionSheet accountId={account?.id} />) }}
+            action={{
+              label: t('list.empty.action'),
+              onPress: () => showOverlay(<TransactionSheet accountId={account?.id} />),
+            }}
           />
         )
       }

@@ -39,7 +39,12 @@ export function TransactionRow({ transaction, runningBalance }: TransactionRowPr
           tone: 'primary',
           onPress: () => showOverlay(<EditTransactionSheet transaction={transaction} />),
         },
-        canEdit && { label: t('common:delete'), icon: 'trash-outline', tone: 'negative', onPress: () => deleteTransaction(transaction) },
+        canEdit && {
+          label: t('common:delete'),
+          icon: 'trash-outline',
+          tone: 'negative',
+          onPress: () => deleteTransaction(transaction),
+        },
       ]}
     >
       <ListRow

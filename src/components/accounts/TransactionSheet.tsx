@@ -21,10 +21,9 @@ export function TransactionSheet({ accountId }: { accountId?: string }): ReactNo
   async function saveEntry(draft: TransactionDraft): Promise<void> {
     await createEntry(draft);
     if (draft.entryType === 'expense') rememberAccountId(draft.accountId);
-    // On the account's own screen, the new row is confirmation enough.
-    if (draft.accountId !== accountId) {
-      showToast({ message: t('entry.savedToast', { name: accounts.find(({ id }) => id === draft.accountId)?.name }) });
-    }
+    const account = accounts.find(({ id }) => id === draft.accountId);
+    // On the account's own screen, the new row confirms the save.
+    if (account && account.id !== accountId) showToast({ message: t('entry.savedToast', { name: account.name }) });
   }
 
   if (!initialAccount) {

@@ -7,7 +7,13 @@ import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
 import { useTransactionDescription } from './useTransactionDescription';
 
-export function TransactionSummaryCard({ transaction, account }: { transaction: Transaction; account: Account }): ReactNode {
+export function TransactionSummaryCard({
+  transaction,
+  account,
+}: {
+  transaction: Transaction;
+  account: Account;
+}): ReactNode {
   const { t } = useTranslation('accounts');
   const { icon, tone, title } = useTransactionDescription(transaction);
   const category = useRecord('category', transaction.categoryId);
@@ -18,13 +24,17 @@ export function TransactionSummaryCard({ transaction, account }: { transaction: 
       <Inline gap="md">
         <IconTile icon={icon} tone={tone} />
         <Stack grows>
-          <Text variant="heading" selectable>{title}</Text>
+          <Text variant="heading" selectable>
+            {title}
+          </Text>
           <Text variant="caption" color="muted">
             {joinDetails(formatDate(transaction.date), t(`entryTypes.${getEntryType(transaction)}`), category?.name)}
           </Text>
         </Stack>
       </Inline>
-      <LeadAmount color={signedAmount > 0 ? 'positive' : 'text'}>{formatSignedMoney(signedAmount, account.currency)}</LeadAmount>
+      <LeadAmount color={signedAmount > 0 ? 'positive' : 'text'}>
+        {formatSignedMoney(signedAmount, account.currency)}
+      </LeadAmount>
       {isPending && <PendingSyncLabel />}
     </Card>
   );

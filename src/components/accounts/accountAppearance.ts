@@ -23,5 +23,8 @@ export function toAccountOptions(accounts: readonly Account[]): Option<string>[]
 
 /** "$500.00 due 9 Feb" or "Nothing due". */
 export function describeCardBill({ status, amountDue, dueDate, account }: CardBill): string {
-  return t(`accounts:card.statuses.${status}`, { amount: formatMoney(amountDue, account.currency), date: formatDate(dueDate) });
+  return t(`accounts:card.statuses.${status}`, {
+    amount: formatMoney(amountDue, account.currency),
+    date: formatDate(dueDate),
+  });
 }

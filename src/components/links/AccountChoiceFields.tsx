@@ -26,7 +26,9 @@ export function FormAccountField<Values extends FieldValues>({
 }: FormFieldProps<Values, string | number | null> & AccountFieldProps): ReactNode {
   const { t } = useTranslation('links');
   if (accounts.length === 0) return null;
-  const noAccountOptions: Option<null>[] = isRequired ? [] : [{ value: null, label: t('noAccount'), icon: 'remove-circle-outline', tone: 'neutral' }];
+  const noAccountOptions: Option<null>[] = isRequired
+    ? []
+    : [{ value: null, label: t('noAccount'), icon: 'remove-circle-outline', tone: 'neutral' }];
   return (
     <FormSelectField
       {...fieldProps}
@@ -64,5 +66,11 @@ export function FormAccountAmountField<Values extends FieldValues>({
   }, [currency, setValue]);
 
   if (!account || !needsAccountAmount(account, knownCurrencies)) return null;
-  return <FormNumberField {...fieldProps} label={t(`accountAmount.${kind}`, { name: account.name })} unit={account.currency} />;
+  return (
+    <FormNumberField
+      {...fieldProps}
+      label={t(`accountAmount.${kind}`, { name: account.name })}
+      unit={account.currency}
+    />
+  );
 }

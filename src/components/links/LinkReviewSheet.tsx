@@ -28,7 +28,12 @@ function AmountChangeRows({ review }: { review: Extract<LinkReview, { reason: 'c
 
   return (
     <Stack>
-      <ListRow icon="sync-outline" title={t('review.update')} subtitle={t('review.updateDescription')} onPress={updateAmount} />
+      <ListRow
+        icon="sync-outline"
+        title={t('review.update')}
+        subtitle={t('review.updateDescription')}
+        onPress={updateAmount}
+      />
       {getPaymentKind(payment) === transaction.kind ? (
         <ListRow
           icon="checkmark-outline"
@@ -49,7 +54,11 @@ export function LinkReviewSheet({ review }: { review: LinkReview }): ReactNode {
   return (
     <Sheet title={title}>
       <Notice tone="warning" message={explainReview(review)} />
-      {review.reason === 'changed' ? <AmountChangeRows review={review} /> : <UnlinkRows transaction={review.transaction} />}
+      {review.reason === 'changed' ? (
+        <AmountChangeRows review={review} />
+      ) : (
+        <UnlinkRows transaction={review.transaction} />
+      )}
     </Sheet>
   );
 }

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@/core/accounts/records';
-import { getLinkedMoney, getPaymentKind, getTargetType, type LinkTarget, type MemberPayment } from '@/core/links/payments';
+import {
+  getLinkedMoney,
+  getPaymentKind,
+  getTargetType,
+  type LinkTarget,
+  type MemberPayment,
+} from '@/core/links/payments';
 import { FormSheet, FormSwitchField } from '@/src/components/form';
 import { Divider } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
@@ -10,7 +16,12 @@ import { useCommand } from '@/src/hooks/useCommand';
 import { useMatchingTransaction, useRememberedAccount } from '@/src/hooks/useLinks';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import { formatDate, joinDetails } from '@/src/utils/format';
-import { createLinkFormSchema, getAccountChoiceFields, needsAccountAmount, type LinkDraft } from '@/src/validation/links';
+import {
+  createLinkFormSchema,
+  getAccountChoiceFields,
+  needsAccountAmount,
+  type LinkDraft,
+} from '@/src/validation/links';
 import { checkAmountText } from '@/src/validation/numbers';
 import { FormAccountAmountField, FormAccountField } from './AccountChoiceFields';
 import { UnlinkRows } from './UnlinkRows';
@@ -46,7 +57,11 @@ export function LinkSheet({ target, payment, transaction }: LinkSheetProps): Rea
       ? checkAmountText(accountAmount, account.currency).value
       : Math.abs(getLinkedMoney(payment, account.currency).linkedAmount);
   }
-  const match = useMatchingTransaction(transaction ? undefined : account, { kind, amount: getExpectedAmount(), date: target.date });
+  const match = useMatchingTransaction(transaction ? undefined : account, {
+    kind,
+    amount: getExpectedAmount(),
+    date: target.date,
+  });
 
   async function saveLink({ choice, usesMatch }: LinkDraft): Promise<void> {
     if (match && usesMatch) await runCommand('link.attach', { ...targetInput, id: match.id });
@@ -57,7 +72,13 @@ export function LinkSheet({ target, payment, transaction }: LinkSheetProps): Rea
   return (
     <FormSheet title={t(transaction ? 'editTitle' : 'addToAccount')} form={form} onSubmit={saveLink}>
       <FormAccountField control={control} name="accountId" accounts={accounts} kind={kind} isRequired />
-      <FormAccountAmountField control={control} name="accountAmount" account={account} kind={kind} knownCurrencies={knownCurrencies} />
+      <FormAccountAmountField
+        control={control}
+        name="accountAmount"
+        account={account}
+        kind={kind}
+        knownCurrencies={knownCurrencies}
+      />
       {match && (
         <FormSwitchField
           control={control}

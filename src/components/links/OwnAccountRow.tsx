@@ -19,7 +19,8 @@ export function OwnAccountRow({ target }: { target: LinkTarget }): ReactNode {
   if (!payment || accounts.length === 0) return null;
 
   const account = accounts.find(({ id }) => id === transaction?.accountId);
-  const openSheet = (): Promise<void> => showOverlay(<LinkSheet target={target} payment={payment} transaction={transaction} />);
+  const openSheet = (): Promise<void> =>
+    showOverlay(<LinkSheet target={target} payment={payment} transaction={transaction} />);
   return (
     <RowGroup>
       {transaction && account ? (
@@ -31,7 +32,14 @@ export function OwnAccountRow({ target }: { target: LinkTarget }): ReactNode {
           onPress={openSheet}
         />
       ) : (
-        <ListRow icon="wallet-outline" tone="neutral" title={t('addToAccount')} subtitle={t('private')} hasChevron onPress={openSheet} />
+        <ListRow
+          icon="wallet-outline"
+          tone="neutral"
+          title={t('addToAccount')}
+          subtitle={t('private')}
+          hasChevron
+          onPress={openSheet}
+        />
       )}
     </RowGroup>
   );

@@ -15,14 +15,25 @@ interface SplitTransactionProps {
   account: Account;
 }
 
-function SplitTransactionSheet({ transaction, account, group }: SplitTransactionProps & { group: TeamDetails }): ReactNode {
+function SplitTransactionSheet({
+  transaction,
+  account,
+  group,
+}: SplitTransactionProps & { group: TeamDetails }): ReactNode {
   const { id, amount, note, date } = transaction;
   const ownCategory = useRecord('category', transaction.categoryId);
   const groupCategory = findCategoryByName(useCategoryList(group.team.id), ownCategory?.name);
   return (
     <NewExpenseSheet
       group={group}
-      prefill={{ amount, note, date, currency: account.currency, isRefund: transaction.purpose === 'refund', categoryId: groupCategory?.id }}
+      prefill={{
+        amount,
+        note,
+        date,
+        currency: account.currency,
+        isRefund: transaction.purpose === 'refund',
+        categoryId: groupCategory?.id,
+      }}
       createLinkCall={(targetId) => ({ type: 'link.attach', input: { id, targetType: 'expense', targetId } })}
     />
   );
@@ -42,7 +53,13 @@ export function SplitTransactionRow({ transaction, account }: SplitTransactionPr
 
   return (
     <RowGroup>
-      <ListRow icon="git-branch-outline" title={t('split')} subtitle={t('splitDescription')} hasChevron onPress={splitTransaction} />
+      <ListRow
+        icon="git-branch-outline"
+        title={t('split')}
+        subtitle={t('splitDescription')}
+        hasChevron
+        onPress={splitTransaction}
+      />
     </RowGroup>
   );
 }

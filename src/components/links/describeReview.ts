@@ -7,7 +7,9 @@ import { formatMoney, formatSignedMoney } from '@/src/utils/format';
 export function describeReviewReason(review: LinkReview): string {
   if (review.reason !== 'changed') return t(`links:review.reasons.${review.reason}`);
   const { linkedAmount, linkedCurrency } = review.money;
-  return t(`links:review.changed.${getPaymentKind(review.payment)}`, { amount: formatMoney(Math.abs(linkedAmount), linkedCurrency) });
+  return t(`links:review.changed.${getPaymentKind(review.payment)}`, {
+    amount: formatMoney(Math.abs(linkedAmount), linkedCurrency),
+  });
 }
 
 /** The reason, followed by what the account shows. */

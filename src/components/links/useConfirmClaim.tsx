@@ -30,7 +30,10 @@ export function useConfirmClaim(claim: Settlement): (options?: { isSeparatePayme
     if (account?.currency !== payment.currency || match) {
       showToast({
         message: t('confirmedToast'),
-        action: { label: t('addToAccount'), onPress: () => showOverlay(<LinkSheet target={claim} payment={payment} />) },
+        action: {
+          label: t('addToAccount'),
+          onPress: () => showOverlay(<LinkSheet target={claim} payment={payment} />),
+        },
       });
     } else if (await tryCommand('link.save', { targetType: 'settlement', targetId: id, accountId: account.id })) {
       showToast({

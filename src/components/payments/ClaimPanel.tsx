@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canDecidePayment, canWithdrawPayment } from '@/core/settlements/permissions';
 import type { Settlement } from '@/core/settlements/records';
+import { useConfirmClaim } from '@/src/components/links/useConfirmClaim';
 import { Badge, Button, Inline, Notice, Stack } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+import { useAttachmentCount } from '@/src/hooks/useAttachments';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useIsProbableDuplicate } from '@/src/hooks/usePayments';
 import type { TeamDetails } from '@/src/hooks/useTeam';
@@ -22,7 +24,9 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
   const { tryCommand } = useCommand();
   const { openScreen } = useAppNavigation();
   const isDuplicate = useIsProbableDuplicate(claim);
+  const confirmClaim = useConfirmClaim(claim);
   const { id } = claim;
+  const hasProof = useAttachmentCount(id) > 0;
   const amount = formatMoney(claim.amount, group.team.currency);
   const canDecide = !group.team.archived && canDecidePayment(group, claim);
   const canWithdraw = !group.team.archived && canWithdrawPayment(group, claim);
@@ -45,14 +49,12 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
             isSmall
             variant="outline"
             label={t('claim.separate')}
-            onPress={() => tryCommand('settlement.confirm', { id, isSeparatePayment: true })}
+            onPress={() => confirmClaim({ isSeparatePayment: true })}
           />
         </Inline>
       ) : (
         <Inline gap="sm">
-          {canDecide && (
-            <Button grows isSmall label={t('claim.confirm')} onPress={() => tryCommand('settlement.confirm', { id })} />
-          )}
+          {canDecide && <Button grows isSmall label={t('claim.confirm')} onPress={confirmClaim} />}
           {isOnPaymentScreen && canDecide && (
             <Button
               grows
@@ -76,7 +78,7 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
               grows
               isSmall
               variant="outline"
-              label={t('claim.details')}
+              label={t(hasProof ? 'claim.viewProof' : 'claim.details')}
               onPress={() => openScreen('Payment', { settlementId: id })}
             />
           )}

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Settlement } from '@/core/settlements/records';
+import { useConfirmClaim } from '@/src/components/links/useConfirmClaim';
 import { MemberAvatar } from '@/src/components/members/MemberAvatar';
 import { Button, ListRow } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
-import { useCommand } from '@/src/hooks/useCommand';
+import { useAttachmentCount } from '@/src/hooks/useAttachments';
 import { useIsProbableDuplicate } from '@/src/hooks/usePayments';
 import type { TeamDetails } from '@/src/hooks/useTeam';
-import { formatMoney } from '@/src/utils/format';
+import { formatMoney, joinDetails } from '@/src/utils/format';
 
 /** A dashboard row for a claim that waits for the signed-in user. */
 export function ClaimToDecideRow({ group, claim }: { group: TeamDetails; claim: Settlement }): ReactNode {
   const { t } = useTranslation('balances');
-  const { tryCommand } = useCommand();
+  const confirmClaim = useConfirmClaim(claim);
+  const hasProof = useAttachmentCount(claim.id) > 0;
   const { openScreen } = useAppNavigation();
   const isDuplicate = useIsProbableDuplicate(claim);
   const title = t('claim.sent', {
@@ -23,7 +25,7 @@ export function ClaimToDecideRow({ group, claim }: { group: TeamDetails; claim: 
     <ListRow
       leading={<MemberAvatar memberId={claim.fromId} />}
       title={title}
-      subtitle={group.team.name}
+      subtitle={joinDetails(group.team.name, hasProof && t('claim.withProof'))}
       hasChevron={isDuplicate}
       trailing={
         !isDuplicate && (
@@ -31,7 +33,7 @@ export function ClaimToDecideRow({ group, claim }: { group: TeamDetails; claim: 
             isSmall
             label={t('claim.confirm')}
             accessibilityLabel={t('actionFor', { action: t('claim.confirm'), subject: title })}
-            onPress={() => tryCommand('settlement.confirm', { id: claim.id })}
+            onPress={confirmClaim}
           />
         )
       }

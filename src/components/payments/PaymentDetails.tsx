@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/core/activity/records';
+import { getRoleToAttach } from '@/core/attachments/permissions';
 import { canVoidPayment } from '@/core/settlements/permissions';
 import { settlementStatusSchema, type Settlement } from '@/core/settlements/records';
+import { hasRole } from '@/core/teams/access';
 import { HistorySection } from '@/src/components/activity/HistorySection';
+import { AttachmentSection } from '@/src/components/attachments';
 import { describeParties } from '@/src/components/balances/describeParties';
+import { OwnAccountRow } from '@/src/components/links/OwnAccountRow';
 import {
   Badge,
   Button,
@@ -64,6 +68,13 @@ export function PaymentDetails({ payment, group }: { payment: Settlement; group:
           <Badge tone={status === 'confirmed' ? 'positive' : 'neutral'} label={t(`statuses.${status}`)} />
         )}
       </Card>
+      <OwnAccountRow target={payment} />
+      <AttachmentSection
+        parentType="payment"
+        parentId={id}
+        title={t('form.proof')}
+        canEdit={!group.team.archived && hasRole(group.actor, getRoleToAttach('payment'))}
+      />
       <HistorySection
         entityId={id}
         describeActivity={describeActivity}

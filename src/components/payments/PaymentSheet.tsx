@@ -1,19 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import type { PlanLine } from '@/core/balances/plan';
+import type { CommandCall } from '@/core/commands/registry';
 import { isCurrentMember } from '@/core/teams/access';
+import { FormAttachmentField } from '@/src/components/attachments';
 import { FormAmountInput, FormDateField, FormSelectField, FormSheet, FormTextField } from '@/src/components/form';
+import { FormAccountAmountField, FormAccountField } from '@/src/components/links/AccountChoiceFields';
 import { toMemberOptions } from '@/src/components/members/memberOptions';
 import { Inline, Notice } from '@/src/components/ui';
+import { useSelectableAccounts } from '@/src/hooks/useAccounts';
+import { useUploads } from '@/src/hooks/useAttachments';
 import { useBalances } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
+import { useRememberedAccount } from '@/src/hooks/useLinks';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { createId } from '@/src/utils/createId';
 import { getToday, toAmountText } from '@/src/utils/format';
-import { paymentFormSchema } from '@/src/validation/payments';
+import { getAccountChoiceFields } from '@/src/validation/links';
+import { createPaymentFormSchema, findPaymentKind, type PaymentDraft } from '@/src/validation/payments';
 
 interface PaymentSheetProps {
   group: TeamDetails;
@@ -24,20 +30,25 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps): ReactNode {
   const { t } = useTranslation(['balances', 'common']);
-  const { runCommand } = useCommand();
+  const { runCommands } = useCommand();
+  const { queueUploads } = useUploads();
   const { team, actor, members } = group;
   const { currency } = team;
   const balances = useBalances(team.id);
   const [id] = useState(createId);
-  const form = useSchemaForm(paymentFormSchema, {
+  const accounts = useSelectableAccounts();
+  const [rememberedAccount, rememberAccountId] = useRememberedAccount(team.id, 'settlement');
+  const form = useSchemaForm(createPaymentFormSchema(group, accounts), {
     amount: toAmountText(suggestion?.amount, currency),
-    currency,
     fromId: suggestion?.fromId ?? actor.id,
     toId: suggestion?.toId ?? '',
     date: getToday(),
     note: '',
+    proofFiles: [],
+    ...getAccountChoiceFields(rememberedAccount),
   });
-  const toId = useWatch({ control: form.control, name: 'toId' });
+  const [fromId, toId, accountId] = useWatch({ control: form.control, name: ['fromId', 'toId', 'accountId'] });
+  const paymentKind = findPaymentKind({ fromId, toId }, actor.id);
   const confirmingMember = members.find(
     (member) => member.id === toId && member.id !== actor.id && member.userId !== null
   );
@@ -46,8 +57,13 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
     members.filter((member) => isCurrentMember(member) || member.id === actor.id || balances.has(member.id))
   );
 
-  async function savePayment(payment: z.output<typeof paymentFormSchema>): Promise<void> {
-    await runCommand('settlement.create', { id, teamId: team.id, expenseId, ...payment });
+  async function savePayment({ payment, accountChoice, proofFiles }: PaymentDraft): Promise<void> {
+    const calls: CommandCall[] = [{ type: 'settlement.create', input: { id, teamId: team.id, expenseId, ...payment } }];
+    if (accountChoice)
+      calls.push({ type: 'link.save', input: { targetType: 'settlement', targetId: id, ...accountChoice } });
+    await runCommands(calls);
+    if (accountChoice !== undefined) rememberAccountId(accountChoice?.accountId ?? null);
+    await queueUploads('payment', id, proofFiles);
   }
 
   return (
@@ -65,6 +81,19 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
         isLabelHidden
         placeholder={t('common:note')}
       />
+      {paymentKind !== undefined && (
+        <>
+          <FormAccountField control={form.control} name="accountId" accounts={accounts} kind={paymentKind} />
+          <FormAccountAmountField
+            control={form.control}
+            name="accountAmount"
+            account={accounts.find((account) => account.id === accountId)}
+            kind={paymentKind}
+            knownCurrencies={[currency]}
+          />
+        </>
+      )}
+      <FormAttachmentField control={form.control} name="proofFiles" label={t('form.proof')} />
       {confirmingMember && <Notice message={t('form.needsConfirmation', { name: confirmingMember.name })} />}
     </FormSheet>
   );

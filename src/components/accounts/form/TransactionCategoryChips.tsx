@@ -10,7 +10,11 @@ import type { TransactionDraft, TransactionFormValues } from '@/src/validation/t
  * The income or expense categories, depending on the entry type. A note that was used before selects its earlier
  * category, unless the user has chosen one.
  */
-export function TransactionCategoryChips({ form }: { form: UseFormReturn<TransactionFormValues, unknown, TransactionDraft> }): ReactNode {
+export function TransactionCategoryChips({
+  form,
+}: {
+  form: UseFormReturn<TransactionFormValues, unknown, TransactionDraft>;
+}): ReactNode {
   const { control, setValue } = form;
   const [entryType, note, categoryId] = useWatch({ control, name: ['entryType', 'note', 'categoryId'] });
   const kind = entryType === 'income' ? 'income' : 'expense';

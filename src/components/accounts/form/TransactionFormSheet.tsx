@@ -3,7 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@/core/accounts/records';
 import { canHaveCategory, type EntryType } from '@/core/accounts/transactions';
-import { FormAmountInput, FormDateField, FormNumberField, FormSegmentedField, FormSelectField, FormSheet, FormTextField } from '@/src/components/form';
+import {
+  FormAmountInput,
+  FormDateField,
+  FormNumberField,
+  FormSegmentedField,
+  FormSelectField,
+  FormSheet,
+  FormTextField,
+} from '@/src/components/form';
 import { FormRepeatField } from '@/src/components/recurrences/FormRepeatField';
 import { Divider, Inline, Notice, Stack } from '@/src/components/ui';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
@@ -32,7 +40,16 @@ interface TransactionFormSheetProps {
 }
 
 /** The fields of a transaction or a transfer. */
-export function TransactionFormSheet({ title, accounts, prefill, entryTypes, canRepeat, isAmountFixed, notice, onSubmit }: TransactionFormSheetProps): ReactNode {
+export function TransactionFormSheet({
+  title,
+  accounts,
+  prefill,
+  entryTypes,
+  canRepeat,
+  isAmountFixed,
+  notice,
+  onSubmit,
+}: TransactionFormSheetProps): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
   const form = useSchemaForm(createTransactionFormSchema(accounts), getTransactionFormValues(accounts, prefill));
   const { control } = form;
@@ -63,10 +80,21 @@ export function TransactionFormSheet({ title, accounts, prefill, entryTypes, can
         </Inline>
       )}
       {receivedCurrency !== undefined && receivedCurrency !== currency && (
-        <FormNumberField control={control} name="receivedAmount" label={t('entry.receivedAmount', { currency: receivedCurrency })} unit={receivedCurrency} />
+        <FormNumberField
+          control={control}
+          name="receivedAmount"
+          label={t('entry.receivedAmount', { currency: receivedCurrency })}
+          unit={receivedCurrency}
+        />
       )}
       <Stack gap="sm">
-        <FormTextField control={control} name="note" label={t('common:note')} isLabelHidden placeholder={t('entry.notePlaceholder')} />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('common:note')}
+          isLabelHidden
+          placeholder={t('entry.notePlaceholder')}
+        />
         {canHaveCategory(entryType) && <TransactionCategoryChips form={form} />}
       </Stack>
       <Inline gap="sm" align="flex-start">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createRecurrenceCall } from '@/core/recurrences/calls';
+import { createRecurrenceCall } from '@/core/recurrences/createRecurrenceCall';
 import { useCommand } from '@/src/hooks/useCommand';
 import { createId } from '@/src/utils/createId';
 import { buildCreateCall, type TransactionDraft } from '@/src/validation/transactions';
@@ -11,6 +11,6 @@ export function useCreateEntry(): (draft: TransactionDraft) => Promise<void> {
   const [id] = useState(createId);
   return (draft) => {
     const call = buildCreateCall(id, draft);
-    return runCommands([draft.frequency ? createRecurrenceCall(createId(), draft.frequency, call) : call]);
+    return runCommands(draft.frequency ? [call, createRecurrenceCall(createId(), draft.frequency, call)] : [call]);
   };
 }
