@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { DebtScreen } from './debt';
+import { DebtsScreen } from './debts';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const debtScreens: ScreenRegistry = {};
+export const debtScreens: ScreenRegistry = {
+  Debts: { component: DebtsScreen, path: 'debts' },
+  Debt: { component: DebtScreen, path: 'debt/:debtId' },
+};

@@ -11,7 +11,13 @@ import { getRemainingAmount } from './status';
 
 export const paymentCommands = {
   'debtPayment.create': defineCommand({
-    input: z.strictObject({ id: idSchema, debtId: idSchema, amount: positiveAmountSchema, date: dateSchema }),
+    input: z.strictObject({
+      id: idSchema,
+      debtId: idSchema,
+      amount: positiveAmountSchema,
+      date: dateSchema,
+      proofId: idSchema.nullable().default(null),
+    }),
     async run(context, input) {
       const { debt, payments } = await requireDebtAccess(context, input.debtId);
       assertOutstanding(debt);
@@ -19,6 +25,9 @@ export const paymentCommands = {
       if (input.amount > remainingAmount) {
         throw new Refusal(409, `Only ${formatAmount(remainingAmount, debt.currency)} is left to repay`);
       }
+      // The upload follows this command, so the proof usually does not exist yet.
+      const proof = input.proofId && (await context.records.get('attachment', input.proofId));
+      assertAllowed(!proof || proof.debtId === debt.id);
       await insertRecord(context, 'debtPayment', { ...input, createdBy: context.actorId });
       await refreshStatus(context, debt.id);
       logActivity(context, 'debt', debt, 'paymentAdded', { after: { amount: input.amount, currency: debt.currency } });

@@ -63,6 +63,8 @@ const debtPaymentSchema = baseRecordSchema.extend({
   debtId: idSchema,
   amount: positiveAmountSchema,
   date: dateSchema,
+  /** An attachment of the debt. It may not be uploaded yet, or may no longer exist. */
+  proofId: idSchema.nullable(),
   /** User id. Null once that user is deleted. */
   createdBy: idSchema.nullable(),
 });

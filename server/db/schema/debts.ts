@@ -59,6 +59,7 @@ export const debtPayments = pgTable(
     ...createDebtChildColumns(),
     amount: amount().notNull(),
     date: date().notNull(),
+    proofId: uuid(),
     createdBy: uuid().references(() => users.id),
   },
   (table) => [index().on(table.debtId), index().on(table.createdBy), checkPositiveAmount(table.amount)]

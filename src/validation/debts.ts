@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { debtDirectionSchema, disputeTextSchema } from '@/core/debts/records';
+import { currencySchema, dateSchema, nameSchema } from '@/core/records/fields';
+import { draftFilesSchema } from './attachments';
+import { optionalEmailSchema } from './members';
+import { readAmountField } from './numbers';
+
+export const debtFormSchema = z
+  .object({
+    direction: debtDirectionSchema,
+    amount: z.string(),
+    currency: currencySchema,
+    counterpartyName: nameSchema,
+    counterpartyEmail: optionalEmailSchema,
+    dueAt: dateSchema.nullable(),
+  })
+  .transform(({ amount, currency, dueAt, ...fields }, context) => ({
+    ...fields,
+    terms: { amount: readAmountField(context, 'amount', amount, currency), currency, dueAt },
+  }));
+export type DebtFormValues = z.input<typeof debtFormSchema>;
+export type DebtFormOutput = z.output<typeof debtFormSchema>;
+
+export const debtPaymentFormSchema = z
+  .object({ amount: z.string(), currency: currencySchema, date: dateSchema, files: draftFilesSchema })
+  .transform(({ amount, currency, ...fields }, context) => ({
+    ...fields,
+    amount: readAmountField(context, 'amount', amount, currency),
+  }));
+
+export const disputeFormSchema = z.object({ text: disputeTextSchema });
