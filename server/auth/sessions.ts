@@ -4,7 +4,7 @@ import { Refusal } from '@/core/commands/refusal';
 import { DAY_MS, HOUR_MS } from '@/core/dates';
 import type { Session } from '@/core/users/credentials';
 import type { Database, Queryable } from '@/server/db/client';
-import { sessions } from '@/server/db/schema/auth';
+import { deletedSessions, sessions } from '@/server/db/schema/auth';
 import { createToken, hashSecret } from './secrets';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
@@ -34,6 +34,12 @@ export async function createSession(
   return session;
 }
 
+async function createRefreshRefusal(transaction: Queryable, refreshToken: string): Promise<Refusal> {
+  const matchesToken = eq(deletedSessions.refreshTokenHash, hashSecret(refreshToken));
+  const wasUserDeleted = (await transaction.$count(deletedSessions, matchesToken)) > 0;
+  return wasUserDeleted ? new Refusal(410, 'This account has been deleted') : new Refusal(401, 'Sign in again');
+}
+
 /** Issues a successor. `refreshToken` stays valid until a successor is refreshed, so a lost reply can be retried. */
 export function refreshSession(database: Database, refreshToken: string): Promise<Session> {
   return database.transaction(async (transaction) => {
@@ -41,7 +47,7 @@ export function refreshSession(database: Database, refreshToken: string): Promis
     const [candidate] = await transaction.select().from(sessions).where(isValid);
     if (candidate) await lockSessions(transaction, candidate.userId);
     const [current] = await transaction.select().from(sessions).where(isValid);
-    if (!current) throw new Refusal(401, 'Sign in again');
+    if (!current) throw await createRefreshRefusal(transaction, refreshToken);
 
     const isNotSuccessor = sql`${sessions.predecessorId} is distinct from ${current.id}`;
     await transaction
@@ -66,6 +72,15 @@ export async function revokeSessions(transaction: Queryable, userId: string, kep
   await transaction
     .delete(sessions)
     .where(and(eq(sessions.userId, userId), keptDeviceId ? ne(sessions.deviceId, keptDeviceId) : undefined));
+}
+
+/** Makes every later refresh by the user's devices answer 410. Must run in the transaction that deletes the user. */
+export async function markSessionsDeleted(transaction: Queryable, userId: string): Promise<void> {
+  await lockSessions(transaction, userId);
+  const { refreshTokenHash, expiresAt } = sessions;
+  await transaction
+    .insert(deletedSessions)
+    .select(transaction.select({ refreshTokenHash, expiresAt }).from(sessions).where(eq(sessions.userId, userId)));
 }
 
 /** Returns a function that resolves an Authorization header to an identity, or throws a 401 `Refusal`. */

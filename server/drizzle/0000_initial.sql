@@ -85,6 +85,11 @@ CREATE TABLE "credentials" (
 	"password_hash" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_sessions" (
+	"refresh_token_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invite_codes" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL
@@ -188,6 +193,7 @@ CREATE TABLE "debt_payments" (
 	"debt_id" uuid NOT NULL,
 	"amount" bigint NOT NULL,
 	"date" date NOT NULL,
+	"proof_id" uuid,
 	"created_by" uuid,
 	CONSTRAINT "debt_payments_amount_check" CHECK ("debt_payments"."amount" between 1 and 10000000000000)
 );

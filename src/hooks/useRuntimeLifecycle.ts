@@ -43,8 +43,10 @@ export function useUserRuntimeLifecycle(userId: string): UserRuntime | null {
     return () => {
       stopSync();
       const isSignedOut = appRuntime.sessions.getSession()?.userId !== runtime.userId;
+      const isDeleted = appRuntime.sessions.isUserDeleted(runtime.userId);
       // The queue belongs to the user, and is sent when they sign in again.
-      if (isSignedOut) void runtime.replica.clearStorage({ keepsQueue: true });
+      if (isSignedOut) void runtime.replica.clearStorage({ keepsQueue: !isDeleted });
+      if (isDeleted) appRuntime.preferences.setState({ lastChoices: {} });
     };
   }, [appRuntime, runtime]);
 

@@ -73,7 +73,10 @@ export class ApiClient {
     const stored = this.requireSession(expired.userId, await this.sessions.loadSession());
     if (stored.token !== expired.token) return stored;
     const body = await this.requestPublicJson('/auth/refresh', { body: { refreshToken: stored.refreshToken } }).catch(
-      (error: unknown) => this.expireOnUnauthorized(error)
+      async (error: unknown) => {
+        if (error instanceof ApiError && error.status === 410) await this.sessions.clearDeletedUser(stored.userId);
+        return this.expireOnUnauthorized(error);
+      }
     );
     this.requireSession(expired.userId, this.sessions.getSession());
     const session = sessionSchema.parse(body);

@@ -9,10 +9,12 @@ interface SessionState {
   session: Session | null;
   /** True after the server, rather than the user, ended the session. */
   wasExpired: boolean;
+  /** The id of the user whom the server last reported as deleted. Nothing of theirs stays on the device. */
+  deletedUserId: string | null;
 }
 
 export class SessionStore {
-  readonly state = createStore<SessionState>(() => ({ session: null, wasExpired: false }));
+  readonly state = createStore<SessionState>(() => ({ session: null, wasExpired: false, deletedUserId: null }));
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -35,5 +37,14 @@ export class SessionStore {
   async clearSession({ wasExpired }: { wasExpired: boolean }): Promise<void> {
     await this.storage.multiRemove([SESSION_KEY]);
     this.state.setState({ session: null, wasExpired });
+  }
+
+  async clearDeletedUser(deletedUserId: string): Promise<void> {
+    this.state.setState({ deletedUserId });
+    await this.clearSession({ wasExpired: false });
+  }
+
+  isUserDeleted(userId: string): boolean {
+    return this.state.getState().deletedUserId === userId;
   }
 }

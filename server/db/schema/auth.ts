@@ -35,6 +35,12 @@ export const sessions = pgTable(
   ]
 );
 
+/** The refresh tokens of deleted users, so that their devices can tell a deletion from an expired session. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  refreshTokenHash: text().primaryKey(),
+  expiresAt: epochMilliseconds().notNull(),
+});
+
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text().primaryKey(),
   codeHash: text().notNull(),
