@@ -60,7 +60,8 @@ export const attachmentCommands = {
       const attachment = await context.records.get('attachment', id);
       if (!attachment) return;
       const access = attachment.teamId ? await requireTeamAccess(context, attachment.teamId, 'former') : undefined;
-      assertAllowed(canDeleteAttachment(attachment, context.actorId, access?.actor));
+      const debt = attachment.debtId ? await context.records.get('debt', attachment.debtId) : undefined;
+      assertAllowed(canDeleteAttachment(attachment, { userId: context.actorId, member: access?.actor, debt }));
       const parent = await requireVisibleParent(context, attachment);
       deleteRecord(context, 'attachment', attachment);
       logActivity(context, parent.type, parent.record, 'attachmentRemoved');

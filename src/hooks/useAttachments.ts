@@ -37,12 +37,12 @@ function useQueuedFiles(): AttachedFile[] {
 /** The stored files of a record, oldest first, followed by those that have not reached the server. */
 export function useAttachedFiles(parentId: string): AttachedFile[] {
   const userId = useUserId();
-  const view = useRecordView('attachment', 'membership');
+  const view = useRecordView('attachment', 'membership', 'debt');
   const queuedFiles = useQueuedFiles().filter((file) => file.parentId === parentId);
   const storedFiles = sortBy(view.list('attachment', 'parentId', parentId), 'createdAt').map(
     (attachment): AttachedFile => {
       const member = view.list('membership', 'userId', userId).find(({ teamId }) => teamId === attachment.teamId);
-      const canRemove = canDeleteAttachment(attachment, userId, member);
+      const canRemove = canDeleteAttachment(attachment, { userId, member, debt: view.get('debt', attachment.debtId) });
       return { ...attachment, status: 'stored', refusalMessage: null, canRemove };
     }
   );

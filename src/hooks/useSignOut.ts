@@ -1,23 +1,28 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import noop from 'lodash/noop';
+import { useAttachmentRuntime } from './useAttachmentRuntime';
 import { useAppRuntime, useUserRuntime } from './useRuntime';
 import { showErrorToast } from './useToast';
 
 const SIGN_OUT_TIMEOUT_MS = 5_000;
 
-/** Sends the queue, then clears this device. If edits remain unsent, `confirmLoss` decides whether to continue. */
+/** Sends the queues, then clears this device. If edits or files remain unsent, `confirmLoss` decides whether to go on. */
 export function useSignOut(
   confirmLoss: (unsentCount: number) => Promise<boolean>
 ): UseMutationResult<void, Error, void> {
   const { sessions, preferences } = useAppRuntime();
   const { api, replica, sync } = useUserRuntime();
+  const attachments = useAttachmentRuntime();
   return useMutation<void, Error>({
     async mutationFn() {
       await sync.syncNow().catch(noop);
-      const unsentCount = replica.listUnsentMutations().length + replica.state.getState().refusedEntries.length;
+      const unsentUploadCount = await attachments.flushUploads(SIGN_OUT_TIMEOUT_MS);
+      const unsentEditCount = replica.listUnsentMutations().length + replica.state.getState().refusedEntries.length;
+      const unsentCount = unsentEditCount + unsentUploadCount;
       if (unsentCount > 0 && !(await confirmLoss(unsentCount))) return;
 
       sync.dispose();
+      await attachments.discardUploads();
       // Offline, the tokens are only removed from this device, and expire on the server.
       await api.requestJson('/auth/sign-out', { body: {}, timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(noop);
       await replica.clearStorage({ keepsQueue: false });

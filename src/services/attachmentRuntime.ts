@@ -15,6 +15,10 @@ export interface AttachmentRuntime {
   queueUpload: (parent: AttachmentParent, file: PickedFile & FileIdentity) => Promise<void>;
   /** Resolves to a local URI of an upload or an attachment, downloading it if this device has no copy. */
   loadFileUri: (file: FileIdentity) => Promise<string>;
+  /** Sends what it can within `timeoutMs`, and resolves to the number of uploads that remain. */
+  flushUploads: (timeoutMs: number) => Promise<number>;
+  /** Stops sending and deletes the unsent uploads. */
+  discardUploads: () => Promise<void>;
   /** Deletes every local copy except the unsent uploads. */
   clearCache: () => Promise<void>;
 }
@@ -26,10 +30,11 @@ export function createAttachmentRuntime(
   const { userId, api, sync } = userRuntime;
   const queue = new UploadQueue(storage, createUploadStorage(userId), userId);
   const downloadCache = createDownloadCache(userId);
+  const uploader = new UploadService(userRuntime, queue, downloadCache, getDeviceTime);
 
   return {
     queue,
-    uploader: new UploadService(userRuntime, queue, downloadCache, getDeviceTime),
+    uploader,
 
     async queueUpload(parent, { uri, ...file }) {
       await queue.addUpload({ ...file, ...parent, queuedAt: getDeviceTime() }, await readFileBytes(uri));
@@ -41,6 +46,19 @@ export function createAttachmentRuntime(
       if (localUri) return localUri;
       const bytes = await api.requestBytes(`/attachments/${file.id}`, { timeoutMs: FILE_TRANSFER_TIMEOUT_MS });
       return downloadCache.writeFile(file, new Uint8Array(bytes));
+    },
+
+    async flushUploads(timeoutMs) {
+      await queue.loadUploads();
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
+      await Promise.race([uploader.sendUploads(), timeout]).finally(() => clearTimeout(timer));
+      return queue.listUploads().length;
+    },
+
+    discardUploads() {
+      uploader.stopSending();
+      return queue.clearStorage();
     },
 
     async clearCache() {

@@ -1,8 +1,10 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { attachmentParentTypeSchema } from '@/core/attachments/records';
 import { checkEnum, createBaseColumns } from '../columns';
 import { createScopeColumns, createScopeConstraints } from '../scopeColumns';
 import { users } from './users';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const attachments = pgTable(
   'attachments',
@@ -24,5 +26,13 @@ export const attachments = pgTable(
     checkEnum(table.parentType, attachmentParentTypeSchema),
   ]
 );
+
+/** Not synced. The cascade removes the bytes whichever way their attachment is deleted. */
+export const attachmentContents = pgTable('attachment_contents', {
+  attachmentId: uuid()
+    .primaryKey()
+    .references(() => attachments.id, { onDelete: 'cascade' }),
+  bytes: bytea().notNull(),
+});
 
 export const attachmentTables = { attachment: attachments };

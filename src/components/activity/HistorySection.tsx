@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/core/activity/records';
 import { Icon, Inline, LinkButton, RowGroup, Section, Stack, Text } from '@/src/components/ui';
 import { useActivityHistory } from '@/src/hooks/useHistory';
+import { useTeam } from '@/src/hooks/useTeam';
 import { formatTimestamp } from '@/src/utils/format';
 
 interface HistoryLineProps {
@@ -27,7 +28,7 @@ function HistoryLine({ text, timestamp, isConflict }: HistoryLineProps): ReactNo
 
 interface HistorySectionProps {
   entityId: string;
-  /** Returns the entry as a sentence. */
+  /** Returns the entry as a sentence. Not called for the attachment entries of a team's record. */
   describeActivity: (activity: Activity) => string;
   /** The oldest line, for records whose creation has no activity entry. */
   creation?: HistoryLineProps;
@@ -37,14 +38,22 @@ interface HistorySectionProps {
 export function HistorySection({ entityId, describeActivity, creation }: HistorySectionProps): ReactNode {
   const { t } = useTranslation(['activity', 'common']);
   const { entries, loadOlder } = useActivityHistory(entityId);
+  const team = useTeam(entries[0]?.teamId);
   if (entries.length === 0 && !creation) return null;
+
+  function describeEntry(activity: Activity): string {
+    const { action, actorId } = activity;
+    const isAttachmentEntry = action === 'attachmentAdded' || action === 'attachmentRemoved';
+    return team && isAttachmentEntry ? t(action, { name: team.getUserName(actorId) }) : describeActivity(activity);
+  }
+
   return (
     <Section title={t('title')}>
       <RowGroup>
         {entries.map((activity) => (
           <HistoryLine
             key={activity.id}
-            text={describeActivity(activity)}
+            text={describeEntry(activity)}
             timestamp={activity.createdAt}
             isConflict={activity.action === 'conflict'}
           />
