@@ -23,15 +23,11 @@ export function getFirstDateAfter(schedule: Schedule, date: string): string {
   return getFirstDateFrom(schedule, addToDate(date, 1, 'day'));
 }
 
-/** Returns the first `maxCount` unposted dates up to and including `lastDate`. */
-export function listDueDates(
-  recurrence: Schedule & Pick<Recurrence, 'nextDate'>,
-  lastDate: string,
-  maxCount = Infinity
-): string[] {
+/** Returns the unposted dates up to and including `lastDate`. */
+export function listDueDates(recurrence: Schedule & Pick<Recurrence, 'nextDate'>, lastDate: string): string[] {
   const dates: string[] = [];
   let date = recurrence.nextDate;
-  while (date <= lastDate && dates.length < maxCount) {
+  while (date <= lastDate) {
     dates.push(date);
     date = getFirstDateAfter(recurrence, date);
   }
