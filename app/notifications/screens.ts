@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { NotificationsScreen } from './notifications';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const notificationScreens: ScreenRegistry = {};
+export const notificationScreens: ScreenRegistry = {
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+};

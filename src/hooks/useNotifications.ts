@@ -1,9 +1,12 @@
 import chunk from 'lodash/chunk';
 import { useState } from 'react';
+import { toLocalDate } from '@/core/dates';
 import type { Notification } from '@/core/notifications/records';
+import { HISTORY_PAGE_SIZE } from '@/core/sync/protocol';
 import { useCommand } from './useCommand';
 import { useUserId } from './useCurrentUser';
 import { usePagedHistory, type History } from './useHistory';
+import { useOpenNotificationTarget } from './useOpenNotificationTarget';
 import { useRecordView } from './useRecordView';
 
 const MARK_READ_BATCH_SIZE = 500;
@@ -18,25 +21,46 @@ export function useUnreadNotificationCount(): number {
   return useDeviceNotifications().filter(({ read }) => !read).length;
 }
 
-interface NotificationList extends History<Notification> {
-  markRead: (notifications: readonly Notification[]) => Promise<void>;
+interface NotificationList extends History<Notification & { date: string }> {
+  unreadCount: number;
+  markAllRead: () => Promise<void>;
+  /** Marks the notification as read and opens its target. */
+  openNotification: (notification: Notification) => void;
 }
 
 export function useNotifications(): NotificationList {
   const { tryCommand } = useCommand();
-  const { entries, loadOlder } = usePagedHistory('/notifications', {}, useDeviceNotifications());
+  const openTarget = useOpenNotificationTarget();
+  const history = usePagedHistory('/notifications', {}, useDeviceNotifications());
+  // The first pages repeat what the device holds. Showing one page at a time makes every `loadOlder` add rows.
+  const [shownCount, setShownCount] = useState(HISTORY_PAGE_SIZE);
   // A command changes only the records on the device, and older notifications exist only in fetched pages.
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set());
 
+  const notifications = history.entries.map((entry) => (markedIds.has(entry.id) ? { ...entry, read: true } : entry));
+  const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
+  const hasOlder = notifications.length > shownCount || history.loadOlder !== undefined;
+
+  async function markRead(notificationIds: readonly string[]): Promise<void> {
+    for (const ids of chunk(notificationIds, MARK_READ_BATCH_SIZE)) {
+      if (!(await tryCommand('notification.markRead', { ids }))) return;
+      setMarkedIds((previousIds) => new Set([...previousIds, ...ids]));
+    }
+  }
+
+  function loadOlder(): void {
+    setShownCount(shownCount + HISTORY_PAGE_SIZE);
+    history.loadOlder?.();
+  }
+
   return {
-    entries: entries.map((entry) => (markedIds.has(entry.id) ? { ...entry, read: true } : entry)),
-    loadOlder,
-    async markRead(notifications) {
-      const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
-      for (const ids of chunk(unreadIds, MARK_READ_BATCH_SIZE)) {
-        if (!(await tryCommand('notification.markRead', { ids }))) return;
-        setMarkedIds((previousIds) => new Set([...previousIds, ...ids]));
-      }
+    entries: notifications.slice(0, shownCount).map((entry) => ({ ...entry, date: toLocalDate(entry.createdAt) })),
+    unreadCount: unreadIds.length,
+    loadOlder: hasOlder ? loadOlder : undefined,
+    markAllRead: () => markRead(unreadIds),
+    openNotification(notification) {
+      if (!notification.read) void markRead([notification.id]);
+      openTarget(notification);
     },
   };
 }
