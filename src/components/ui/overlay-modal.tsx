@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { DURATION_MS, OPACITY, SPACE } from '@/src/constants/theme';
 import { usePalette } from '@/src/hooks/usePalette';
@@ -33,7 +33,10 @@ export function OverlayModal({ placement, confirmDismiss, children }: OverlayMod
       coverScreen={false}
       deviceWidth={width}
       deviceHeight={height}
-      backdropColor={palette.backdrop}
+      // The built-in backdrop is an unlabelled control that screen readers and the Tab key would reach.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={{ flex: 1, backgroundColor: palette.backdrop }} />
+      }
       backdropOpacity={OPACITY.backdrop}
       animationIn={RISE_ANIMATION}
       animationOut="fadeOutDown"
@@ -42,7 +45,7 @@ export function OverlayModal({ placement, confirmDismiss, children }: OverlayMod
       backdropTransitionInTiming={DURATION_MS.overlay}
       backdropTransitionOutTiming={DURATION_MS.overlay}
       useNativeDriver={Platform.OS !== 'web'}
-      onBackdropPress={dismiss}
+
       onBackButtonPress={dismiss}
       onModalHide={close}
       style={{ margin: 0 }}
