@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/src/components/ui';
+import { BoardList } from '@/src/components/tasks/BoardList';
+import { Screen, ScreenScroll } from '@/src/components/ui';
 
 export function BoardsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.Tasks')} />;
+  return (
+    <Screen isHero title={t('tabs.Tasks')}>
+      <ScreenScroll>
+        <BoardList />
+      </ScreenScroll>
+    </Screen>
+  );
 }

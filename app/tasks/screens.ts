@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { BoardScreen } from './board';
+import { TaskScreen } from './task';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const taskScreens: ScreenRegistry = {};
+export const taskScreens: ScreenRegistry = {
+  Board: { component: BoardScreen, path: 'board/:boardId' },
+  Task: { component: TaskScreen, path: 'task/:taskId' },
+};

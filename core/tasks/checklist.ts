@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { logActivity } from '@/core/activity/logActivity';
-import { applyEdit } from '@/core/commands/applyEdit';
+import { applyEdit, type EditLogger } from '@/core/commands/applyEdit';
 import type { CommandContext } from '@/core/commands/context';
 import { defineCommand } from '@/core/commands/definition';
 import { Refusal } from '@/core/commands/refusal';
 import { deleteRecord, insertRecords, requireRecord, updateRecord } from '@/core/commands/write';
 import { idInputSchema, idSchema } from '@/core/records/fields';
 import { requireTaskAccess } from './access';
-import { checklistTextSchema, TASK_LIMITS, type Task } from './records';
+import { checklistTextSchema, TASK_LIMITS, type ChecklistItem, type Task } from './records';
 
 export const newChecklistItemSchema = z.strictObject({ id: idSchema, text: checklistTextSchema });
 
@@ -41,6 +41,12 @@ function markTaskUpdated(context: CommandContext, task: Task): void {
   updateRecord(context, 'task', task, { updatedAt: context.now });
 }
 
+/** Logs an edit of `item` in the history of `task`, with both of the item's fields so that the entry can name it. */
+function createItemLogger(context: CommandContext, task: Task, { text, done }: ChecklistItem): EditLogger {
+  return (action, { before, after }) =>
+    logActivity(context, 'task', task, action, { before: { text, done, ...before }, after: { text, done, ...after } });
+}
+
 export const checklistCommands = {
   'checklistItem.create': defineCommand({
     input: newChecklistItemSchema.extend({ taskId: idSchema }),
@@ -58,7 +64,14 @@ export const checklistCommands = {
     async run(context, { id, ...fields }) {
       const item = await requireRecord(context, 'checklistItem', id);
       const { task } = await requireTaskAccess(context, item.taskId);
-      const { changedKeys } = applyEdit(context, 'checklistItem', item, fields);
+      const { changedKeys } = applyEdit(
+        context,
+        'checklistItem',
+        item,
+        fields,
+        {},
+        createItemLogger(context, task, item)
+      );
       if (changedKeys.length > 0) markTaskUpdated(context, task);
     },
   }),

@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import { z } from 'zod';
+import { deleteAttachments } from '@/core/attachments/commands';
 import { applyEdit } from '@/core/commands/applyEdit';
 import type { CommandContext } from '@/core/commands/context';
 import { defineCommand } from '@/core/commands/definition';
@@ -147,6 +148,7 @@ async function deleteTask(context: CommandContext, { id }: z.output<typeof idInp
   for (const item of await records.list('checklistItem', 'taskId', id)) deleteRecord(context, 'checklistItem', item);
   for (const comment of await records.list('comment', 'taskId', id)) deleteRecord(context, 'comment', comment);
   for (const activity of await records.list('activity', 'entityId', id)) deleteRecord(context, 'activity', activity);
+  await deleteAttachments(context, id);
   deleteRecord(context, 'task', task);
 }
 
