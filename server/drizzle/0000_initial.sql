@@ -385,6 +385,19 @@ CREATE TABLE "recurrences" (
 	CONSTRAINT "recurrences_next_date_check" CHECK ("recurrences"."next_date" > "recurrences"."last_posted_date")
 );
 --> statement-breakpoint
+CREATE TABLE "card_bill_checks" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"feed_clock" bigint NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"target_id" uuid NOT NULL,
+	"occurrence" text NOT NULL,
+	"sent_at" bigint NOT NULL,
+	CONSTRAINT "sent_reminders_target_id_occurrence_pk" PRIMARY KEY("target_id","occurrence")
+);
+--> statement-breakpoint
 CREATE TABLE "settlements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -603,6 +616,7 @@ ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_user_id_users_id_fk" FOREI
 ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurrences" ADD CONSTRAINT "recurrences_to_account_id_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_bill_checks" ADD CONSTRAINT "card_bill_checks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_from_id_memberships_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_to_id_memberships_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -688,6 +702,7 @@ CREATE INDEX "recurrences_created_by_index" ON "recurrences" USING btree ("creat
 CREATE INDEX "recurrences_account_id_index" ON "recurrences" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "recurrences_to_account_id_index" ON "recurrences" USING btree ("to_account_id");--> statement-breakpoint
 CREATE INDEX "recurrences_next_date_index" ON "recurrences" USING btree ("next_date") WHERE "recurrences"."pause_reason" is null;--> statement-breakpoint
+CREATE INDEX "sent_reminders_sent_at_index" ON "sent_reminders" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "settlements_team_id_index" ON "settlements" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "settlements_from_id_index" ON "settlements" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "settlements_expense_id_index" ON "settlements" USING btree ("expense_id");--> statement-breakpoint

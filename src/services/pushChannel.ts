@@ -10,8 +10,14 @@ export interface ScheduledReminder extends PushTarget {
   id: string;
   title: string;
   body: string;
-  /** Epoch milliseconds. Null cancels the reminder. */
-  fireAt: number | null;
+  /** Epoch milliseconds. */
+  fireAt: number;
+}
+
+/** Cancels the reminder `id`, if it is scheduled. */
+export interface ReminderCancellation {
+  id: string;
+  fireAt: null;
 }
 
 /** Delivers reminders outside the app. Without one, they appear only in the notifications list. */
@@ -20,5 +26,5 @@ export interface PushChannel {
   register(): Promise<boolean>;
   /** Calls `handler` when the user opens a notification. Returns a function that unsubscribes. */
   onReceive(handler: (target: PushTarget) => void): () => void;
-  schedule(reminder: ScheduledReminder): Promise<void>;
+  schedule(reminder: ScheduledReminder | ReminderCancellation): Promise<void>;
 }
