@@ -1,26 +1,22 @@
 import minBy from 'lodash/minBy';
-import type { Account, Transaction } from '@/core/accounts/records';
+import type { Transaction } from '@/core/accounts/records';
 import { isStandalone } from '@/core/accounts/transactions';
-import { addToDate, isInDateRange } from '@/core/dates';
+import { DAY_MS } from '@/core/dates';
 import type { RecordView } from '@/core/records/memoryDatabase';
 
-const MATCH_WINDOW_DAYS = 4;
+const MATCH_WINDOW_MS = 4 * DAY_MS;
 
-/** Returns the unlinked transaction of `account` that is probably the same money as `expected`, the closest in date. */
+export type ExpectedTransaction = Pick<Transaction, 'accountId' | 'kind' | 'amount' | 'date'>;
+
+/** Returns the unlinked transaction that is probably the same money as `expected`: of several, the closest in date. */
 export function findMatchingTransaction(
   view: RecordView<'transaction'>,
-  account: Account,
-  expected: Pick<Transaction, 'kind' | 'amount' | 'date'>
+  expected: ExpectedTransaction
 ): Transaction | undefined {
-  const dateRange = {
-    from: addToDate(expected.date, -MATCH_WINDOW_DAYS, 'day'),
-    to: addToDate(expected.date, MATCH_WINDOW_DAYS, 'day'),
-  };
+  const getDistanceMs = ({ date }: Transaction): number => Math.abs(Date.parse(date) - Date.parse(expected.date));
   const candidates = view
-    .list('transaction', 'accountId', account.id)
-    .filter(
-      ({ kind, amount, date }) => kind === expected.kind && amount === expected.amount && isInDateRange(date, dateRange)
-    )
-    .filter(isStandalone);
-  return minBy(candidates, ({ date }) => Math.abs(Date.parse(date) - Date.parse(expected.date)));
+    .list('transaction', 'accountId', expected.accountId)
+    .filter(({ kind, amount }) => kind === expected.kind && amount === expected.amount)
+    .filter((transaction) => isStandalone(transaction) && getDistanceMs(transaction) <= MATCH_WINDOW_MS);
+  return minBy(candidates, getDistanceMs);
 }

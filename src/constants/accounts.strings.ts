@@ -151,6 +151,8 @@ export const accountStrings = {
     transferTo: 'To {{name}}',
     billPayment: 'Bill payment',
     yourShare: 'Your share {{amount}}',
+    owed: '{{amount}} owed',
+    inCredit: '{{amount}} in credit',
     needsReview: 'Needs a look',
   },
   list: {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Account, Transaction } from '@/core/accounts/records';
 import { findLinkedTransaction, findLinkTarget, findUserPayment, resolveTarget } from '@/core/links/lookup';
-import { findMatchingTransaction } from '@/core/links/matching';
+import { findMatchingTransaction, type ExpectedTransaction } from '@/core/links/matching';
 import type { LinkTarget, LinkTargetType, MemberPayment } from '@/core/links/payments';
 import { findLinkReview, LINK_RECORD_TYPES, listLinkReviews, type LinkReview } from '@/core/links/reviews';
 import { useSelectableAccounts } from './useAccounts';
@@ -41,12 +41,9 @@ export function useOwnLink(target: LinkTarget): OwnLink {
   };
 }
 
-export function useMatchingTransaction(
-  account: Account | undefined,
-  expected: Pick<Transaction, 'kind' | 'amount' | 'date'>
-): Transaction | undefined {
+export function useMatchingTransaction(expected: ExpectedTransaction | undefined): Transaction | undefined {
   const view = useRecordView('transaction');
-  return account && findMatchingTransaction(view, account, expected);
+  return expected && findMatchingTransaction(view, expected);
 }
 
 /** The account last used in a group, unless it is archived. Expenses and payments are remembered separately. */

@@ -16,12 +16,15 @@ const paymentFieldsSchema = accountChoiceFieldsSchema.extend({
   date: dateSchema,
   note: noteSchema,
   proofFiles: draftFilesSchema,
+  usesMatch: z.boolean(),
 });
 
 export interface PaymentDraft {
   payment: Pick<Settlement, 'amount' | 'fromId' | 'toId' | 'date' | 'note'>;
   /** Null if the user chose no account, and undefined if none was offered. */
   accountChoice: AccountChoice | null | undefined;
+  /** True to link a matching transaction, if the account has one, instead of adding another. */
+  usesMatch: boolean;
   proofFiles: DraftFile[];
 }
 
@@ -39,12 +42,13 @@ export function createPaymentFormSchema(
   accounts: readonly Account[]
 ): z.ZodType<PaymentDraft, z.infer<typeof paymentFieldsSchema>> {
   return paymentFieldsSchema.transform((fields, context) => {
-    const { fromId, toId, date, note, proofFiles } = fields;
+    const { fromId, toId, date, note, usesMatch, proofFiles } = fields;
     if (toId === '' || toId === fromId) addFieldIssue(context, 'toId', t('balances:form.chooseReceiver'));
     const isParty = findPaymentKind(fields, actor.id) !== undefined;
     return {
       payment: { fromId, toId, date, note, amount: readAmountField(context, 'amount', fields.amount, team.currency) },
       accountChoice: isParty ? readAccountChoice(context, fields, accounts, [team.currency]) : undefined,
+      usesMatch,
       proofFiles,
     };
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@/core/accounts/records';
+import { AccountHoldings } from '@/src/components/investments/AccountHoldings';
 import { Button, Card, Divider, Inline, LeadAmount, Notice, showOverlay, Stack, Text } from '@/src/components/ui';
 import { useAccountValues, type AccountValue } from '@/src/hooks/useAccounts';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -75,6 +76,7 @@ export function AccountSummary({ account }: { account: Account }): ReactNode {
       ) : (
         <BalanceCard account={account} {...value} />
       )}
+      {account.type === 'investment' && <AccountHoldings account={account} />}
     </>
   );
 }

@@ -1,7 +1,12 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, IconTile, Inline, Stack, Text, Touchable } from '@/src/components/ui';
+import { SHORTCUT_COLUMN_WIDTH } from '@/src/constants/accounts.config';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+
+const MAX_COLUMN_COUNT = 3;
 
 const SHORTCUTS = [
   { screen: 'Transactions', icon: 'list-outline', tone: 'primary' },
@@ -12,15 +17,20 @@ const SHORTCUTS = [
   { screen: 'Recurrences', icon: 'repeat-outline', tone: 'primary' },
 ] as const;
 
-/** Three shortcuts share a line, or fewer at a large text size. */
 export function FinanceShortcuts(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = clamp(Math.floor(width / (SHORTCUT_COLUMN_WIDTH * fontScale)), 1, MAX_COLUMN_COUNT);
   const { t } = useTranslation('accounts');
   const { openScreen } = useAppNavigation();
   return (
     <Card paddingX="xs" paddingY="sm">
       <Inline wraps>
         {SHORTCUTS.map(({ screen, ...appearance }) => (
-          <Touchable key={screen} onPress={() => openScreen(screen)} style={{ flexGrow: 1, minWidth: '33%' }}>
+          <Touchable
+            key={screen}
+            onPress={() => openScreen(screen)}
+            style={{ flexGrow: 1, width: `${Math.floor(100 / columnCount)}%` }}
+          >
             <Stack align="center" gap="xs" paddingY="sm">
               <IconTile {...appearance} />
               <Text variant="captionStrong">{t(`shortcuts.${screen}`)}</Text>

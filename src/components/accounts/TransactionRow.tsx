@@ -6,7 +6,8 @@ import { Badge, ListRow, showOverlay, SwipeActions } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useTransactionLink } from '@/src/hooks/useLinks';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
-import { formatDate, formatMoney, formatSignedMoney, joinDetails } from '@/src/utils/format';
+import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
+import { describeBalance } from './accountAppearance';
 import { EditTransactionSheet } from './EditTransactionSheet';
 import { useDeleteTransaction } from './useDeleteTransaction';
 import { useTransactionDescription } from './useTransactionDescription';
@@ -54,7 +55,7 @@ export function TransactionRow({ transaction, runningBalance }: TransactionRowPr
         footer={review && <Badge tone="warning" label={t('row.needsReview')} />}
         value={formatSignedMoney(signedAmount, account.currency)}
         valueColor={signedAmount > 0 ? 'positive' : 'text'}
-        valueCaption={runningBalance === undefined ? account.name : formatMoney(runningBalance, account.currency)}
+        valueCaption={runningBalance === undefined ? account.name : describeBalance(account, runningBalance)}
         onPress={() => openScreen('Transaction', { transactionId: transaction.id })}
       />
     </SwipeActions>

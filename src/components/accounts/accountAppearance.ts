@@ -21,6 +21,14 @@ export function toAccountOptions(accounts: readonly Account[]): Option<string>[]
   }));
 }
 
+/** "$120.00", or for a card "$120.00 owed". */
+export function describeBalance({ type, currency }: Account, balance: number): string {
+  if (type !== 'credit') return formatMoney(balance, currency);
+  return t(balance > 0 ? 'accounts:row.inCredit' : 'accounts:row.owed', {
+    amount: formatMoney(Math.abs(balance), currency),
+  });
+}
+
 /** "$500.00 due 9 Feb" or "Nothing due". */
 export function describeCardBill({ status, amountDue, dueDate, account }: CardBill): string {
   return t(`accounts:card.statuses.${status}`, {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CommandCall } from '@/core/commands/registry';
 import { expenseMoneySchema, type Expense } from '@/core/expenses/records';
 import { splitExpense } from '@/core/expenses/split';
-import { buildLinkEditCalls } from '@/core/links/editCalls';
+import { buildLinkEditCalls } from '@/core/links/calls';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useOwnLink } from '@/src/hooks/useLinks';
 import { useRecord } from '@/src/hooks/useRecordView';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommandCall } from '@/core/commands/registry';
+import { buildLinkCall } from '@/core/links/calls';
 import { createRecurrenceCall } from '@/core/recurrences/createRecurrenceCall';
 import { useUploads } from '@/src/hooks/useAttachments';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -35,8 +36,7 @@ export function NewExpenseSheet({ group, prefill = {}, createLinkCall, onSaved }
     const calls: CommandCall[] = [createCall];
     // The recurrence comes before the link, so that the transaction takes the expense's `recurrenceId`.
     if (frequency) calls.push(createRecurrenceCall(createId(), frequency, createCall));
-    if (accountChoice)
-      calls.push({ type: 'link.save', input: { targetType: 'expense', targetId: id, ...accountChoice } });
+    if (accountChoice) calls.push(buildLinkCall('expense', id, accountChoice));
     if (createLinkCall) calls.push(createLinkCall(id));
     await runCommands(calls);
     if (accountChoice !== undefined) rememberAccountId(accountChoice?.accountId ?? null);

@@ -1,11 +1,18 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Account } from '@/core/accounts/records';
+import type { Account, Transaction } from '@/core/accounts/records';
 import type { PaymentKind } from '@/core/links/payments';
 import { toAccountOptions } from '@/src/components/accounts/accountAppearance';
-import { FormNumberField, FormSelectField, useFormField, type FormFieldProps } from '@/src/components/form';
+import {
+  FormNumberField,
+  FormSelectField,
+  FormSwitchField,
+  useFormField,
+  type FormFieldProps,
+} from '@/src/components/form';
 import type { Option } from '@/src/components/ui';
+import { formatDate, joinDetails } from '@/src/utils/format';
 import { needsAccountAmount } from '@/src/validation/links';
 
 interface AccountFieldProps {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Transaction } from '@/core/accounts/records';
+import type { Account, Transaction } from '@/core/accounts/records';
+import { buildLinkCall } from '@/core/links/calls';
 import {
   getLinkedMoney,
   getPaymentKind,
@@ -9,13 +10,12 @@ import {
   type LinkTarget,
   type MemberPayment,
 } from '@/core/links/payments';
-import { FormSheet, FormSwitchField } from '@/src/components/form';
+import { FormSheet } from '@/src/components/form';
 import { Divider } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useMatchingTransaction, useRememberedAccount } from '@/src/hooks/useLinks';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
-import { formatDate, joinDetails } from '@/src/utils/format';
 import {
   createLinkFormSchema,
   getAccountChoiceFields,
@@ -23,7 +23,7 @@ import {
   type LinkDraft,
 } from '@/src/validation/links';
 import { checkAmountText } from '@/src/validation/numbers';
-import { FormAccountAmountField, FormAccountField } from './AccountChoiceFields';
+import { FormAccountAmountField, FormAccountField, FormMatchField } from './AccountChoiceFields';
 import { UnlinkRows } from './UnlinkRows';
 
 interface LinkSheetProps {
@@ -36,9 +36,9 @@ interface LinkSheetProps {
 /** Adds, changes or removes the user's own account on an existing expense or payment. */
 export function LinkSheet({ target, payment, transaction }: LinkSheetProps): ReactNode {
   const { t } = useTranslation('links');
-  const { runCommand } = useCommand();
-  const targetInput = { targetType: getTargetType(target), targetId: target.id };
-  const [rememberedAccount, rememberAccountId] = useRememberedAccount(target.teamId, targetInput.targetType);
+  const { runCommands } = useCommand();
+  const targetType = getTargetType(target);
+  const [rememberedAccount, rememberAccountId] = useRememberedAccount(target.teamId, targetType);
   const accounts = useSelectableAccounts(transaction?.accountId);
   const kind = getPaymentKind(payment);
   const knownCurrencies = [payment.currency, payment.groupCurrency];
@@ -51,21 +51,19 @@ export function LinkSheet({ target, payment, transaction }: LinkSheetProps): Rea
   const [accountId, accountAmount] = useWatch({ control, name: ['accountId', 'accountAmount'] });
   const account = accounts.find(({ id }) => id === accountId);
 
-  function getExpectedAmount(): number {
-    if (!account) return 0;
-    return needsAccountAmount(account, knownCurrencies)
-      ? checkAmountText(accountAmount, account.currency).value
-      : Math.abs(getLinkedMoney(payment, account.currency).linkedAmount);
+  function getExpectedAmount(chosenAccount: Account): number {
+    return needsAccountAmount(chosenAccount, knownCurrencies)
+      ? checkAmountText(accountAmount, chosenAccount.currency).value
+      : Math.abs(getLinkedMoney(payment, chosenAccount.currency).linkedAmount);
   }
-  const match = useMatchingTransaction(transaction ? undefined : account, {
-    kind,
-    amount: getExpectedAmount(),
-    date: target.date,
-  });
+  const match = useMatchingTransaction(
+    account && !transaction
+      ? { accountId: account.id, kind, amount: getExpectedAmount(account), date: target.date }
+      : undefined
+  );
 
   async function saveLink({ choice, usesMatch }: LinkDraft): Promise<void> {
-    if (match && usesMatch) await runCommand('link.attach', { ...targetInput, id: match.id });
-    else await runCommand('link.save', { ...targetInput, ...choice });
+    await runCommands([buildLinkCall(targetType, target.id, choice, usesMatch ? match : undefined)]);
     rememberAccountId(choice.accountId);
   }
 
@@ -79,14 +77,7 @@ export function LinkSheet({ target, payment, transaction }: LinkSheetProps): Rea
         kind={kind}
         knownCurrencies={knownCurrencies}
       />
-      {match && (
-        <FormSwitchField
-          control={control}
-          name="usesMatch"
-          label={t('useExisting')}
-          hint={t('useExistingHint', { details: joinDetails(formatDate(match.date), match.note) })}
-        />
-      )}
+      {match && <FormMatchField control={control} name="usesMatch" match={match} />}
       {transaction && (
         <>
           <Divider />

@@ -21,7 +21,7 @@ export function useConfirmClaim(claim: Settlement): (options?: { isSeparatePayme
   const { payment, transaction } = useOwnLink(claim);
   const hasAccounts = useSelectableAccounts().length > 0;
   const [account] = useRememberedAccount(claim.teamId, 'settlement');
-  const match = useMatchingTransaction(account, { kind: 'income', amount, date });
+  const match = useMatchingTransaction(account && { accountId: account.id, kind: 'income', amount, date });
 
   return async (options) => {
     const isConfirmed = await tryCommand('settlement.confirm', { id, ...options });

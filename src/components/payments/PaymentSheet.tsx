@@ -3,22 +3,24 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PlanLine } from '@/core/balances/plan';
 import type { CommandCall } from '@/core/commands/registry';
+import { buildLinkCall } from '@/core/links/calls';
 import { isCurrentMember } from '@/core/teams/access';
 import { FormAttachmentField } from '@/src/components/attachments';
 import { FormAmountInput, FormDateField, FormSelectField, FormSheet, FormTextField } from '@/src/components/form';
-import { FormAccountAmountField, FormAccountField } from '@/src/components/links/AccountChoiceFields';
+import { FormAccountAmountField, FormAccountField, FormMatchField } from '@/src/components/links/AccountChoiceFields';
 import { toMemberOptions } from '@/src/components/members/memberOptions';
 import { Inline, Notice } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useUploads } from '@/src/hooks/useAttachments';
 import { useBalances } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
-import { useRememberedAccount } from '@/src/hooks/useLinks';
+import { useMatchingTransaction, useRememberedAccount } from '@/src/hooks/useLinks';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { createId } from '@/src/utils/createId';
 import { getToday, toAmountText } from '@/src/utils/format';
 import { getAccountChoiceFields } from '@/src/validation/links';
+import { checkAmountText } from '@/src/validation/numbers';
 import { createPaymentFormSchema, findPaymentKind, type PaymentDraft } from '@/src/validation/payments';
 
 interface PaymentSheetProps {
@@ -45,10 +47,24 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
     date: getToday(),
     note: '',
     proofFiles: [],
+    usesMatch: true,
     ...getAccountChoiceFields(rememberedAccount),
   });
-  const [fromId, toId, accountId] = useWatch({ control: form.control, name: ['fromId', 'toId', 'accountId'] });
+  const [amount, fromId, toId, date, accountId, accountAmount] = useWatch({
+    control: form.control,
+    name: ['amount', 'fromId', 'toId', 'date', 'accountId', 'accountAmount'],
+  });
   const paymentKind = findPaymentKind({ fromId, toId }, actor.id);
+  const account = accounts.find((candidate) => candidate.id === accountId);
+  const match = useMatchingTransaction(
+    account &&
+      paymentKind && {
+        accountId: account.id,
+        kind: paymentKind,
+        amount: checkAmountText(account.currency === currency ? amount : accountAmount, account.currency).value,
+        date,
+      }
+  );
   const confirmingMember = members.find(
     (member) => member.id === toId && member.id !== actor.id && member.userId !== null
   );
@@ -57,10 +73,9 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
     members.filter((member) => isCurrentMember(member) || member.id === actor.id || balances.has(member.id))
   );
 
-  async function savePayment({ payment, accountChoice, proofFiles }: PaymentDraft): Promise<void> {
+  async function savePayment({ payment, accountChoice, usesMatch, proofFiles }: PaymentDraft): Promise<void> {
     const calls: CommandCall[] = [{ type: 'settlement.create', input: { id, teamId: team.id, expenseId, ...payment } }];
-    if (accountChoice)
-      calls.push({ type: 'link.save', input: { targetType: 'settlement', targetId: id, ...accountChoice } });
+    if (accountChoice) calls.push(buildLinkCall('settlement', id, accountChoice, usesMatch ? match : undefined));
     await runCommands(calls);
     if (accountChoice !== undefined) rememberAccountId(accountChoice?.accountId ?? null);
     await queueUploads('payment', id, proofFiles);
@@ -87,10 +102,11 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
           <FormAccountAmountField
             control={form.control}
             name="accountAmount"
-            account={accounts.find((account) => account.id === accountId)}
+            account={account}
             kind={paymentKind}
             knownCurrencies={[currency]}
           />
+          {match && <FormMatchField control={form.control} name="usesMatch" match={match} />}
         </>
       )}
       <FormAttachmentField control={form.control} name="proofFiles" label={t('form.proof')} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@/core/accounts/records';
@@ -52,12 +52,17 @@ export function TransactionFormSheet({
 }: TransactionFormSheetProps): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
   const form = useSchemaForm(createTransactionFormSchema(accounts), getTransactionFormValues(accounts, prefill));
-  const { control } = form;
+  const { control, getValues, setFocus } = form;
   const [entryType, accountId, toAccountId] = useWatch({ control, name: ['entryType', 'accountId', 'toAccountId'] });
   const isTransfer = entryType === 'transfer';
   const currency = findAccountCurrency(accounts, accountId);
   const receivedCurrency = isTransfer ? findAccountCurrency(accounts, toAccountId) : undefined;
   const accountOptions = toAccountOptions(accounts);
+
+  // After a switch of the type, the next keystroke is the amount.
+  useEffect(() => {
+    if (getValues('amount') === '') setFocus('amount');
+  }, [entryType, getValues, setFocus]);
 
   return (
     <FormSheet title={title} form={form} onSubmit={onSubmit}>

@@ -4,9 +4,21 @@ import type { Transaction } from '@/core/accounts/records';
 import type { CommandCall } from '@/core/commands/registry';
 import type { Expense } from '@/core/expenses/records';
 import type { TeamAccess } from '@/core/teams/access';
-import { getMemberPayment, type AccountChoice } from './payments';
+import { getMemberPayment, type AccountChoice, type LinkTargetType } from './payments';
 
 const COPIED_FIELDS = ['date', 'note'] as const;
+
+/** Returns the call that puts a shared record into the chosen account: as `match` if given, or as a transaction of its own. */
+export function buildLinkCall(
+  targetType: LinkTargetType,
+  targetId: string,
+  choice: AccountChoice,
+  match?: Transaction
+): CommandCall {
+  return match
+    ? { type: 'link.attach', input: { targetType, targetId, id: match.id } }
+    : { type: 'link.save', input: { targetType, targetId, ...choice } };
+}
 
 interface ExpenseEdit {
   original: Expense;
@@ -21,10 +33,7 @@ export function buildLinkEditCalls(
   { actor, team }: TeamAccess,
   { original, edited, transaction, accountChoice }: ExpenseEdit
 ): CommandCall[] {
-  const saveCall: CommandCall = {
-    type: 'link.save',
-    input: { targetType: 'expense', targetId: edited.id, ...accountChoice },
-  };
+  const saveCall = buildLinkCall('expense', edited.id, accountChoice);
   if (!transaction) return [saveCall];
 
   const isSamePayment = isEqual(
