@@ -35,25 +35,30 @@ export function getConversionFormValues(prefill: Partial<Conversion>, groupCurre
   };
 }
 
+/** Returns the value of a checked field, and adds its message to `errors` if it has one. */
+export function collectField<Value>(
+  errors: Map<string, string>,
+  path: string,
+  { value, message }: { value: Value; message?: string }
+): Value {
+  if (message) errors.set(path, message);
+  return value;
+}
+
 /** Reads the fields as typed so far. Both the live preview and validation use it. */
 export function readConversionFields(fields: ConversionFormValues, groupCurrency: string): ConversionReading {
   const { currency, conversionMode } = fields;
   const errors = new Map<string, string>();
 
-  function readField<Value>(path: string, { value, message }: { value: Value; message?: string }): Value {
-    if (message) errors.set(path, message);
-    return value;
-  }
-
-  const amount = readField('amount', checkAmountText(fields.amount, currency));
+  const amount = collectField(errors, 'amount', checkAmountText(fields.amount, currency));
   const isForeign = currency !== groupCurrency;
   const rate =
     isForeign && conversionMode === 'rate' && fields.rate.trim()
-      ? readField('rate', checkDecimalText(fields.rate))
+      ? collectField(errors, 'rate', checkDecimalText(fields.rate))
       : null;
   const chargedAmount =
     isForeign && conversionMode === 'chargedAmount'
-      ? readField('chargedAmount', checkAmountText(fields.chargedAmount, groupCurrency))
+      ? collectField(errors, 'chargedAmount', checkAmountText(fields.chargedAmount, groupCurrency))
       : null;
 
   const conversion = { amount, currency, rate, chargedAmount };

@@ -1,6 +1,7 @@
 import type { ExpenseMoney } from '@/core/expenses/records';
 import { isCurrentMember, type TeamAccess } from '@/core/teams/access';
 import { getToday, toAmountText, toDecimalText } from '@/src/utils/format';
+import { getConversionFormValues } from './conversion';
 import { SEVERAL_PAYERS, type ExpenseDraft, type ExpenseFormValues } from './expenses';
 
 /** An existing expense, or whatever is known of a new one. */
@@ -16,7 +17,7 @@ function getDefaultSplit({ team, members }: TeamAccess): Split {
 }
 
 export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill): ExpenseFormValues {
-  const { amount, currency = group.team.currency, rate, chargedAmount, payers = [] } = prefill;
+  const { currency = group.team.currency, payers = [] } = prefill;
   const { splitMode, participants } = { ...getDefaultSplit(group), ...prefill };
 
   const rows = group.members.flatMap((member) => {
@@ -34,12 +35,8 @@ export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill)
   });
 
   return {
-    amount: toAmountText(amount, currency),
-    currency,
+    ...getConversionFormValues(prefill, group.team.currency),
     isRefund: prefill.isRefund ?? false,
-    conversionMode: chargedAmount ? 'chargedAmount' : 'rate',
-    rate: toDecimalText(rate),
-    chargedAmount: toAmountText(chargedAmount, group.team.currency),
     payerId: payers.length > 1 ? SEVERAL_PAYERS : (payers[0]?.memberId ?? group.actor.id),
     splitMode,
     rows,

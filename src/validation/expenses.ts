@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { Account } from '@/core/accounts/records';
 import { splitModeSchema, type ExpenseMoney, type Participant } from '@/core/expenses/records';
-import { findConversionError, findPayerError, findSplitError } from '@/core/expenses/split';
+import { findPayerError, findSplitError } from '@/core/expenses/split';
 import type { AccountChoice } from '@/core/links/payments';
-import { currencySchema, dateSchema, noteSchema } from '@/core/records/fields';
+import { dateSchema, noteSchema } from '@/core/records/fields';
 import { frequencySchema, type Frequency } from '@/core/recurrences/records';
 import { draftFilesSchema, type DraftFile } from './attachments';
+import { collectField, conversionFieldsSchema, readConversionFields } from './conversion';
 import { accountChoiceFieldsSchema, readAccountChoice } from './links';
 import { addFieldIssue, checkAmountText, checkDecimalText } from './numbers';
 
@@ -22,13 +23,8 @@ const memberRowSchema = z.object({
   paid: z.string(),
 });
 
-const moneyFieldsSchema = z.object({
-  amount: z.string(),
-  currency: currencySchema,
+const moneyFieldsSchema = conversionFieldsSchema.extend({
   isRefund: z.boolean(),
-  conversionMode: z.enum(['rate', 'chargedAmount']),
-  rate: z.string(),
-  chargedAmount: z.string(),
   payerId: z.string(),
   splitMode: splitModeSchema,
   rows: z.array(memberRowSchema),
@@ -69,31 +65,20 @@ export interface MoneyReading {
 
 /** Reads the money fields as typed so far. Both the live preview and validation use it. */
 export function readMoneyFields(fields: MoneyFields, groupCurrency: string): MoneyReading {
-  const { currency, isRefund, splitMode, conversionMode, payerId, rows } = fields;
-  const errors = new Map<string, string>();
-
-  function readField<Value>(path: string, { value, message }: { value: Value; message?: string }): Value {
-    if (message) errors.set(path, message);
-    return value;
-  }
-
-  const amount = readField('amount', checkAmountText(fields.amount, currency));
-  const isForeign = currency !== groupCurrency;
-  const rate =
-    isForeign && conversionMode === 'rate' && fields.rate.trim()
-      ? readField('rate', checkDecimalText(fields.rate))
-      : null;
-  const chargedAmount =
-    isForeign && conversionMode === 'chargedAmount'
-      ? readField('chargedAmount', checkAmountText(fields.chargedAmount, groupCurrency))
-      : null;
+  const { isRefund, splitMode, payerId, rows } = fields;
+  const { conversion, errors } = readConversionFields(fields, groupCurrency);
+  const { amount, currency } = conversion;
 
   const payers =
     payerId === SEVERAL_PAYERS
       ? rows
           .map(({ memberId, paid }, index) => ({
             memberId,
-            amount: readField(`rows.${index}.paid`, checkAmountText(paid.trim() || '0', currency, 'nonNegative')),
+            amount: collectField(
+              errors,
+              `rows.${index}.paid`,
+              checkAmountText(paid.trim() || '0', currency, 'nonNegative')
+            ),
           }))
           .filter((payer) => payer.amount > 0)
       : [{ memberId: payerId, amount }];
@@ -103,7 +88,8 @@ export function readMoneyFields(fields: MoneyFields, groupCurrency: string): Mon
     if (splitMode === 'equal') return [{ memberId: row.memberId, value: '1' }];
     const text = row[splitMode].trim() || '0';
     const value = String(
-      readField<number | string>(
+      collectField<number | string>(
+        errors,
         `rows.${index}.${splitMode}`,
         splitMode === 'exact' ? checkAmountText(text, currency, 'nonNegative') : checkDecimalText(text, 'nonNegative')
       )
@@ -111,9 +97,8 @@ export function readMoneyFields(fields: MoneyFields, groupCurrency: string): Mon
     return [{ memberId: row.memberId, value }];
   });
 
-  const money = { amount, currency, isRefund, rate, chargedAmount, payers, splitMode, participants };
+  const money = { ...conversion, isRefund, payers, splitMode, participants };
   const totalErrors = {
-    [conversionMode]: findConversionError(money, groupCurrency),
     payerId: findPayerError(money),
     splitMode: findSplitError(money),
   };

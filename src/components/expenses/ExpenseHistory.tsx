@@ -8,6 +8,7 @@ import { HistorySection } from '@/src/components/activity/HistorySection';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { formatDate, formatMoney } from '@/src/utils/format';
+import { describeExpenseEdit } from './describeExpenseEdit';
 
 const FIELDS = ['amount', 'groupAmount', 'paidAmounts', 'shares', 'note', 'date', 'categoryId'] as const;
 type FieldTexts = Partial<Record<(typeof FIELDS)[number], string>>;
@@ -43,23 +44,12 @@ function describeActivity(activity: Activity, group: TeamDetails, categories: re
   const after = describeValues(activity.after, group, categories);
   // Shares that only follow a new amount are not a change of the split.
   const isSameSplit = isEqual(activity.before.participants, activity.after.participants);
-  const changes = FIELDS.filter((field) => before[field] !== after[field] && !(field === 'shares' && isSameSplit)).map(
-    (field) => ({
-      field: t(`expenses:history.fields.${field}`),
-      before: before[field] ?? t('expenses:history.nothing'),
-      after: after[field] ?? t('expenses:history.nothing'),
-    })
-  );
-  if (changes.length === 0) return t('expenses:history.other', { name });
-  if (activity.action !== 'conflict')
-    return t('expenses:history.updated', {
-      name,
-      changes: changes.map((change) => t('expenses:history.change', change)).join('; '),
-    });
-
-  const listValues = (side: 'before' | 'after'): string =>
-    changes.map((change) => `${change.field} ${change[side]}`).join(', ');
-  return t('activity:conflict', { kept: listValues('after'), lost: listValues('before') });
+  const fields = FIELDS.filter((field) => field !== 'shares' || !isSameSplit).map((field) => ({
+    field: t(`expenses:history.fields.${field}`),
+    before: before[field],
+    after: after[field],
+  }));
+  return describeExpenseEdit(activity, name, fields);
 }
 
 function describeCreation(expense: Expense, group: TeamDetails): string {
