@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { addAttachment } from '@/core/attachments/commands';
 import { loadBalances } from '@/core/balances/balances';
 import { getDefaultCategoryId } from '@/core/categories/defaults';
+import { computeCashFlows } from '@/core/insights/cashFlow';
 import { addApprovedExpense, addBusinessExpense, buildBusinessExpense, createStudio } from '@/test/support/business';
 import { MemoryServer } from '@/test/support/memoryServer';
 
@@ -114,8 +117,26 @@ test('of two concurrent money edits, the later wins as a whole', async () => {
   expect(getExpense(id)).toMatchObject({ amount: 20_000, currency: 'USD', rate: null, teamAmount: 20_000 });
 });
 
+test('deleting an expense deletes its receipts', async () => {
+  const id = await addBusinessExpense(studio);
+  const receipt = { id: randomUUID(), fileName: 'receipt.png', mime: 'image/png', sizeBytes: 100 };
+  await server.runServerCommand(studio.member.id, (context) =>
+    addAttachment(context, { ...receipt, parentType: 'businessExpense', parentId: id })
+  );
+
+  await studio.member.runCommand('businessExpense.delete', { id });
+
+  expect(server.view.get('attachment', receipt.id)).toBeUndefined();
+});
+
 test("a business expense is in nobody's balance", async () => {
   await addApprovedExpense(studio);
 
   expect((await loadBalances(server.database.reader, studio.team.id)).size).toBe(0);
+});
+
+test("a business expense is not in its payer's personal spending", async () => {
+  await addApprovedExpense(studio, { date: '2026-08-01' });
+
+  expect(computeCashFlows(await studio.member.pullView(), studio.member.id, '2026-08')).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { logActivity } from '@/core/activity/logActivity';
+import { deleteAttachments } from '@/core/attachments/commands';
 import { assertCategoryInScope } from '@/core/categories/commands';
 import { applyEdit } from '@/core/commands/applyEdit';
 import { defineCommand } from '@/core/commands/definition';
@@ -92,6 +93,7 @@ export const businessExpenseCommands = {
       const expense = await requireRecord(context, 'businessExpense', id);
       const { actor } = await requireBusinessAccess(context, expense.teamId, 'member');
       assertAllowed(canDeleteExpense(actor, expense));
+      await deleteAttachments(context, id);
       deleteRecord(context, 'businessExpense', expense);
     },
   }),

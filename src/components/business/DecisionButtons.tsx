@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Approval } from '@/core/business/approvalQueue';
+import { RejectSheet } from '@/src/components/tasks/RejectSheet';
+import { Button, Inline, showOverlay } from '@/src/components/ui';
+import { useCommand } from '@/src/hooks/useCommand';
+import { showToast } from '@/src/hooks/useToast';
+
+/** Approves or rejects exactly `version` of a task or an expense. */
+export function DecisionButtons({
+  recordType,
+  id,
+  version,
+  title,
+}: Pick<Approval, 'recordType' | 'id' | 'version' | 'title'>): ReactNode {
+  const { t } = useTranslation(['business', 'tasks', 'common']);
+  const { runCommand, tryCommand } = useCommand();
+
+  async function approveRecord(): Promise<void> {
+    const isApproved = await tryCommand(`${recordType}.approve`, { id, version });
+    if (isApproved) showToast({ message: t('approvals.approvedToast', { title }) });
+  }
+
+  async function rejectRecord(note: string): Promise<void> {
+    await runCommand(`${recordType}.reject`, { id, version, note });
+    showToast({ message: t('approvals.rejectedToast', { title }) });
+  }
+
+  return (
+    <Inline gap="sm" align="stretch">
+      <Button
+        grows
+        isSmall
+        label={t('tasks:approval.approve')}
+        accessibilityLabel={t('common:labelledValue', { label: t('tasks:approval.approve'), value: title })}
+        onPress={approveRecord}
+      />
+      <Button
+        grows
+        isSmall
+        variant="danger"
+        label={t('tasks:approval.rejectWithNote')}
+        accessibilityLabel={t('common:labelledValue', { label: t('tasks:approval.rejectWithNote'), value: title })}
+        onPress={() => showOverlay(<RejectSheet onReject={rejectRecord} />)}
+      />
+    </Inline>
+  );
+}
