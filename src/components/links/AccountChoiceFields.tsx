@@ -81,3 +81,13 @@ export function FormAccountAmountField<Values extends FieldValues>({
     />
   );
 }
+
+/** Offers to link `match`, a transaction already in the account, instead of adding another. */
+export function FormMatchField<Values extends FieldValues>({
+  match,
+  ...fieldProps
+}: FormFieldProps<Values, boolean> & { match: Transaction }): ReactNode {
+  const { t } = useTranslation('links');
+  const details = joinDetails(formatDate(match.date), match.note);
+  return <FormSwitchField {...fieldProps} label={t('useExisting')} hint={t('useExistingHint', { details })} />;
+}
