@@ -1,17 +1,47 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupList } from '@/src/components/groups/GroupList';
-import { Screen, ScreenScroll } from '@/src/components/ui';
+import { BusinessDashboard } from '@/src/components/business/BusinessDashboard';
+import { FamilyDashboard } from '@/src/components/groups/FamilyDashboard';
+import { PersonalDashboard } from '@/src/components/home/PersonalDashboard';
+import { NotificationBell } from '@/src/components/notifications/NotificationBell';
+import { Screen, SegmentedControl } from '@/src/components/ui';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
+import { useToday } from '@/src/hooks/useToday';
+
+const DASHBOARDS = ['personal', 'family', 'business'] as const;
+
+interface HomeParams {
+  dashboard?: (typeof DASHBOARDS)[number];
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const { name } = useCurrentUser();
+  const today = useToday();
+  const { params } = useRoute<RouteProp<{ Home: HomeParams | undefined }>>();
+  const navigation = useNavigation<{ setParams(params: HomeParams): void }>();
+  const dashboard = DASHBOARDS.find((value) => value === params?.dashboard) ?? 'personal';
   return (
-    <Screen isHero title={t('greeting', { name })}>
-      <ScreenScroll>
-        <GroupList />
-      </ScreenScroll>
+    <Screen
+      isHero
+      overline={dayjs(today).format('dddd, D MMMM')}
+      title={t('greeting', { name })}
+      trailing={<NotificationBell />}
+      tabs={
+        <SegmentedControl
+          isOnGradient
+          label={t('dashboard')}
+          options={DASHBOARDS.map((value) => ({ value, label: t(`dashboards.${value}`) }))}
+          value={dashboard}
+          onChange={(value) => navigation.setParams({ dashboard: value })}
+        />
+      }
+    >
+      {dashboard === 'personal' && <PersonalDashboard />}
+      {dashboard === 'family' && <FamilyDashboard />}
+      {dashboard === 'business' && <BusinessDashboard />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
 import { HoldingScreen } from './holding';
+import { InvestmentsScreen } from './investments';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -9,5 +10,6 @@ declare module '@/src/hooks/useAppNavigation' {
 }
 
 export const investmentScreens: ScreenRegistry = {
-  Holding: { component: HoldingScreen, path: 'holding/:holdingId' },
+  Investments: { component: InvestmentsScreen, path: 'investments' },
+Holding: { component: HoldingScreen, path: 'holding/:holdingId' },
 };

@@ -1,23 +1,30 @@
 import groupBy from 'lodash/groupBy';
+import pick from 'lodash/pick';
 import type { Transaction } from '@/core/accounts/records';
 import type { Expense, MemberAmount } from '@/core/expenses/records';
 import { getMemberAmount } from '@/core/expenses/split';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { compareNewestFirst, type Projection, type Totals } from '@/core/records/projections';
+import type { Team } from '@/core/teams/records';
 import { createBreakdown, getCategoryKey, NO_CATEGORY_ID, type Breakdown } from './breakdown';
 import { accumulateByMonth, type AddAmount, type GetMonthTotals } from './monthlyTotals';
 
 export type CashFlowView = RecordView<'account' | 'transaction' | 'team' | 'membership' | 'expense' | 'category'>;
-export type FlowKind = 'spending' | 'income';
+export const FLOW_KINDS = ['spending', 'income'] as const;
+export type FlowKind = (typeof FLOW_KINDS)[number];
 
 /** A user's spending and income in one month and one currency. */
 export interface CashFlow extends Record<FlowKind, Breakdown> {
   currency: string;
 }
 
+const ENTRY_FIELDS = ['id', 'date', 'createdAt', 'note'] as const;
+
 /** A transaction, or the user's share of a group expense, with what it adds to a total. */
-export interface CashFlowEntry {
-  record: Transaction | Expense;
+export interface CashFlowEntry extends Pick<Transaction, (typeof ENTRY_FIELDS)[number]> {
+  recordType: 'transaction' | 'expense';
+  /** The name of the account or group. */
+  sourceName: string;
   amount: number;
 }
 
@@ -60,10 +67,10 @@ const totalsByMember: Projection<'expense', GetMonthTotals<FlowKind>> = {
 };
 
 /** Includes the groups that the user has left. */
-function listMemberships(view: CashFlowView, userId: string): { memberId: string; teamId: string; currency: string }[] {
+function listMemberships(view: CashFlowView, userId: string): { memberId: string; team: Team }[] {
   return view.list('membership', 'userId', userId).flatMap(({ id, teamId }) => {
     const team = view.get('team', teamId);
-    return team ? [{ memberId: id, teamId, currency: team.currency }] : [];
+    return team ? [{ memberId: id, team }] : [];
   });
 }
 
@@ -79,9 +86,9 @@ export function computeCashFlows(view: CashFlowView, userId: string, month: stri
       spending: getAccountTotals('spending', id, month),
       income: getAccountTotals('income', id, month),
     })),
-    ...listMemberships(view, userId).map(({ memberId, teamId, currency }) => ({
-      currency,
-      spending: view.project(totalsByMember, teamId)('spending', memberId, month),
+    ...listMemberships(view, userId).map(({ memberId, team }) => ({
+      currency: team.currency,
+      spending: view.project(totalsByMember, team.id)('spending', memberId, month),
       income: new Map(),
     })),
   ];
@@ -118,21 +125,30 @@ export function listCashFlowEntries(
   const isMatch = ({ date, categoryId }: Transaction | Expense): boolean =>
     date.startsWith(month) && getCategoryKey(view.get('category', categoryId)) === categoryKey;
 
-  const transactions = view
-    .list('account', 'userId', userId)
-    .filter((account) => account.currency === currency)
-    .flatMap(({ id }) => view.list('transaction', 'accountId', id).filter(isMatch))
-    .filter((record) => getFlowKind(record) === flowKind)
-    .map((record) => ({ record, amount: getFlowAmount(record) }));
-  const shares = listMemberships(view, userId)
-    .filter((membership) => flowKind === 'spending' && membership.currency === currency)
-    .flatMap(({ memberId, teamId }) =>
-      view
-        .list('expense', 'teamId', teamId)
-        .filter(isMatch)
-        .map((record) => ({ record, amount: getMemberAmount(listCountedShares(record), memberId) }))
-    );
-  return [...transactions, ...shares]
-    .filter(({ amount }) => amount !== 0)
-    .sort((a, b) => compareNewestFirst(a.record, b.record));
+  const accounts = view.list('account', 'userId', userId).filter((account) => account.currency === currency);
+  const transactionEntries = accounts.flatMap((account) =>
+    view
+      .list('transaction', 'accountId', account.id)
+      .filter((transaction) => getFlowKind(transaction) === flowKind && isMatch(transaction))
+      .map((transaction): CashFlowEntry => ({
+        ...pick(transaction, ENTRY_FIELDS),
+        recordType: 'transaction',
+        sourceName: account.name,
+        amount: getFlowAmount(transaction),
+      }))
+  );
+
+  const memberships = listMemberships(view, userId).filter(({ team }) => flowKind === 'spending' && team.currency === currency);
+  const shareEntries = memberships.flatMap(({ memberId, team }) =>
+    view
+      .list('expense', 'teamId', team.id)
+      .filter(isMatch)
+      .map((expense): CashFlowEntry => ({
+        ...pick(expense, ENTRY_FIELDS),
+        recordType: 'expense',
+        sourceName: team.name,
+        amount: getMemberAmount(listCountedShares(expense), memberId),
+      }))
+  );
+  return [...transactionEntries, ...shareEntries].filter(({ amount }) => amount !== 0).sort(compareNewestFirst);
 }

@@ -1,3 +1,20 @@
 export const homeStrings = {
   greeting: 'Hello, {{name}}',
+  dashboard: 'Dashboard',
+  dashboards: { personal: 'Personal', family: 'Family', business: 'Business' },
+  spent: 'Spent in {{month}}',
+  alsoSpent: 'and {{amount}}',
+  owed: 'You are owed',
+  owing: 'You owe',
+  actions: { split: 'Split a bill', expense: 'Expense', transfer: 'Transfer', chooseGroup: 'Split with which group?' },
+  pending: 'Needs you',
+  showMore: 'Show {{count}} more',
+  nothingPending: { title: 'All caught up', message: 'No payments, bills or tasks are waiting' },
+  accounts: {
+    title: 'Accounts',
+    seeAll: 'See all accounts',
+    createFirst: 'Create first account',
+    hint: 'Cash, bank, card or investments',
+  },
+  goals: { title: 'Goals', seeAll: 'See all goals', createFirst: 'Create first goal', hint: 'Save up for something' },
 } as const;

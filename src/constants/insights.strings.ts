@@ -1,14 +1,17 @@
 export const insightStrings = {
   title: 'Insights',
   flows: { spending: 'Spending', income: 'Income' },
+  flowsByCategory: { spending: 'Spending by category', income: 'Income by category' },
+  spentAmount: '{{amount}} spent',
+  refund: 'Refund',
   leftOver: 'Left over',
-  overspent: 'Spent beyond income',
+  overspent: 'Overspent',
   byCategory: 'By category',
   trend: 'Six months',
   groupSpending: 'Spent by the group',
   netRefund: 'More refunded than spent',
   whoPaid: 'Who paid',
-  whoConsumed: 'Whose share',
+  whoConsumed: 'Who used it',
   yourShare: 'your share',
   definition:
     'Spending is your own expenses, less refunds, plus your shares of group bills. Transfers and repayments do not count.',
@@ -25,8 +28,6 @@ export const insightStrings = {
     readOnlyMessage: 'Pick another month to see where the money went.',
     action: 'Add expense',
     firstAction: 'Create first expense',
-    spending: 'No spending in {{month}}',
-    income: 'No income in {{month}}',
     entriesMessage: 'The entries may have been deleted, or moved to another month or category.',
   },
 } as const;

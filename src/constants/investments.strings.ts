@@ -10,6 +10,7 @@ export const investmentStrings = {
   portfolioValueIn: 'Portfolio value in {{currency}}',
   allocation: 'Allocation',
   allocationIn: 'Allocation in {{currency}}',
+  pastHoldings: 'Past holdings',
   soldOut: 'No longer held',
   value: 'Value',
   dayChange: 'Day change',
@@ -51,6 +52,7 @@ export const investmentStrings = {
   refresh: {
     action: 'Refresh prices',
     singleAction: 'Refresh price',
+    inProgress: 'Checking prices…',
     done: 'Prices checked',
     tooSoon: 'Prices were checked less than five minutes ago',
     failed_one: '{{count}} price could not be updated',

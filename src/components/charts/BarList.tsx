@@ -10,6 +10,8 @@ export interface BarListItem {
   /** Sets the length of the bar. A value of zero or less has no bar. */
   value: number;
   valueLabel: string;
+/** Overrides the colour of the list. */
+color?: ColorToken;
   onPress?: () => unknown;
 }
 
@@ -53,7 +55,7 @@ export function BarList({ items, maxValue, color = 'primary' }: BarListProps): R
   return (
     <Stack>
       {items.map((item) => (
-        <BarRow key={item.key} item={item} maxValue={fullValue} color={color} />
+        <BarRow key={item.key} item={item} maxValue={fullValue} color={item.color ?? color} />
       ))}
     </Stack>
   );

@@ -5,7 +5,7 @@ import type { FlowKind } from '@/core/insights/cashFlow';
 import { ColumnChart } from '@/src/components/charts';
 import { formatMoney, formatMonth } from '@/src/utils/format';
 
-const FLOW_COLORS = { spending: 'primary', income: 'positive' } as const;
+export const FLOW_COLORS = { spending: 'primary', income: 'positive' } as const;
 
 interface TrendMonth {
   month: string;
