@@ -6,7 +6,16 @@ import { AccountSheet } from '@/src/components/accounts/AccountSheet';
 import { HoldingList } from '@/src/components/investments/HoldingList';
 import { NewHoldingSheet } from '@/src/components/investments/HoldingSheets';
 import { PortfolioOverview } from '@/src/components/investments/PortfolioOverview';
-import { EmptyState, FloatingButton, pickOption, RowGroup, Screen, ScreenScroll, Section, showOverlay } from '@/src/components/ui';
+import {
+  EmptyState,
+  FloatingButton,
+  pickOption,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Section,
+  showOverlay,
+} from '@/src/components/ui';
 import { useInvestments } from '@/src/hooks/useInvestments';
 import { usePriceRefresh } from '@/src/hooks/usePrices';
 

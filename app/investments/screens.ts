@@ -11,5 +11,5 @@ declare module '@/src/hooks/useAppNavigation' {
 
 export const investmentScreens: ScreenRegistry = {
   Investments: { component: InvestmentsScreen, path: 'investments' },
-Holding: { component: HoldingScreen, path: 'holding/:holdingId' },
+  Holding: { component: HoldingScreen, path: 'holding/:holdingId' },
 };

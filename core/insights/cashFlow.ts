@@ -138,7 +138,9 @@ export function listCashFlowEntries(
       }))
   );
 
-  const memberships = listMemberships(view, userId).filter(({ team }) => flowKind === 'spending' && team.currency === currency);
+  const memberships = listMemberships(view, userId).filter(
+    ({ team }) => flowKind === 'spending' && team.currency === currency
+  );
   const shareEntries = memberships.flatMap(({ memberId, team }) =>
     view
       .list('expense', 'teamId', team.id)

@@ -10,8 +10,8 @@ export interface BarListItem {
   /** Sets the length of the bar. A value of zero or less has no bar. */
   value: number;
   valueLabel: string;
-/** Overrides the colour of the list. */
-color?: ColorToken;
+  /** Overrides the colour of the list. */
+  color?: ColorToken;
   onPress?: () => unknown;
 }
 

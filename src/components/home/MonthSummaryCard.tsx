@@ -24,7 +24,9 @@ function BalanceTiles(): ReactNode {
   return (
     <Inline gap="sm" align="stretch" wraps>
       {BALANCE_TILES.map(({ part, labelKey, tone }) => {
-        const values = netWorths.flatMap(({ parts, currency }) => (parts[part] ? formatMoney(Math.abs(parts[part]), currency) : []));
+        const values = netWorths.flatMap(({ parts, currency }) =>
+          parts[part] ? formatMoney(Math.abs(parts[part]), currency) : []
+        );
         const isSettled = values.length === 0;
         return (
           <StatTile
@@ -46,7 +48,9 @@ export function MonthSummaryCard(): ReactNode {
   const month = getMonth(useToday());
   const { primary, byCurrency } = useCashFlows({ month, lastTrendMonth: month });
   const { currency, spending } = primary.current;
-  const otherFlows = byCurrency.map(({ current }) => current).filter((flow) => flow.currency !== currency && flow.spending.total !== 0);
+  const otherFlows = byCurrency
+    .map(({ current }) => current)
+    .filter((flow) => flow.currency !== currency && flow.spending.total !== 0);
   return (
     <Card>
       <Touchable onPress={() => openScreen('Insights')}>

@@ -41,9 +41,21 @@ export function PendingActions(): ReactNode {
   return (
     <Section title={t('pending')}>
       <RowGroup>
-        {rows.length === 0 && <ListRow icon="checkmark-done-outline" tone="positive" title={t('nothingPending.title')} subtitle={t('nothingPending.message')} />}
+        {rows.length === 0 && (
+          <ListRow
+            icon="checkmark-done-outline"
+            tone="positive"
+            title={t('nothingPending.title')}
+            subtitle={t('nothingPending.message')}
+          />
+        )}
         {rows.slice(0, maxRowCount)}
-        {nextRowCount > 0 && <LinkButton label={t('showMore', { count: nextRowCount })} onPress={() => setMaxRowCount(maxRowCount + ROW_COUNT_INCREMENT)} />}
+        {nextRowCount > 0 && (
+          <LinkButton
+            label={t('showMore', { count: nextRowCount })}
+            onPress={() => setMaxRowCount(maxRowCount + ROW_COUNT_INCREMENT)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -29,10 +29,24 @@ function PreviewSection({ subject, icon, rows, onSeeAll, onCreate }: PreviewSect
   return (
     <Section
       title={t(`${subject}.title`)}
-      trailing={hasRows && <LinkButton label={t('common:seeAll')} accessibilityLabel={t(`${subject}.seeAll`)} onPress={onSeeAll} />}
+      trailing={
+        hasRows && (
+          <LinkButton label={t('common:seeAll')} accessibilityLabel={t(`${subject}.seeAll`)} onPress={onSeeAll} />
+        )
+      }
     >
       <RowGroup>
-        {hasRows ? rows : <ListRow icon={icon} title={t(`${subject}.createFirst`)} subtitle={t(`${subject}.hint`)} hasChevron onPress={onCreate} />}
+        {hasRows ? (
+          rows
+        ) : (
+          <ListRow
+            icon={icon}
+            title={t(`${subject}.createFirst`)}
+            subtitle={t(`${subject}.hint`)}
+            hasChevron
+            onPress={onCreate}
+          />
+        )}
       </RowGroup>
     </Section>
   );
@@ -50,14 +64,18 @@ export function PersonalDashboard(): ReactNode {
       <PreviewSection
         subject="accounts"
         icon="wallet-outline"
-        rows={accounts.map((account) => <AccountRow key={account.id} account={account} />)}
+        rows={accounts.map((account) => (
+          <AccountRow key={account.id} account={account} />
+        ))}
         onSeeAll={() => openTab('Finance')}
         onCreate={() => showOverlay(<AccountSheet />)}
       />
       <PreviewSection
         subject="goals"
         icon="flag-outline"
-        rows={goals.map((goal) => <GoalRow key={goal.id} goal={goal} />)}
+        rows={goals.map((goal) => (
+          <GoalRow key={goal.id} goal={goal} />
+        ))}
         onSeeAll={() => openScreen('Goals')}
         onCreate={() => showOverlay(<GoalSheet />)}
       />

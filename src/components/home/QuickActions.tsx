@@ -40,8 +40,18 @@ export function QuickActions(): ReactNode {
   return (
     <Inline gap="sm" align="stretch">
       <QuickAction icon="git-branch-outline" tone="primary" label={t('actions.split')} onPress={splitBill} />
-      <QuickAction icon="remove-circle-outline" tone="negative" label={t('actions.expense')} onPress={() => showOverlay(<TransactionSheet />)} />
-      <QuickAction icon="swap-horizontal-outline" tone="positive" label={t('actions.transfer')} onPress={() => showOverlay(<TransferSheet />)} />
+      <QuickAction
+        icon="remove-circle-outline"
+        tone="negative"
+        label={t('actions.expense')}
+        onPress={() => showOverlay(<TransactionSheet />)}
+      />
+      <QuickAction
+        icon="swap-horizontal-outline"
+        tone="positive"
+        label={t('actions.transfer')}
+        onPress={() => showOverlay(<TransferSheet />)}
+      />
     </Inline>
   );
 }

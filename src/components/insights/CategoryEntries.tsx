@@ -31,13 +31,18 @@ function EntryRow({ entry, category, currency }: EntryRowProps): ReactNode {
       isPending={useIsPending(recordType, id)}
       value={formatMoney(amount, currency)}
       valueCaption={isShare ? t('yourShare') : undefined}
-      onPress={() => (isShare ? openScreen('Expense', { expenseId: id }) : openScreen('Transaction', { transactionId: id }))}
+      onPress={() =>
+        isShare ? openScreen('Expense', { expenseId: id }) : openScreen('Transaction', { transactionId: id })
+      }
     />
   );
 }
 
 /** The entries behind one category's total. `categoryId` also stands for every category of the same name. */
-export function CategoryEntries({ categoryId, ...filter }: Omit<CashFlowFilter, 'categoryKey'> & { categoryId: string }): ReactNode {
+export function CategoryEntries({
+  categoryId,
+  ...filter
+}: Omit<CashFlowFilter, 'categoryKey'> & { categoryId: string }): ReactNode {
   const { t } = useTranslation('insights');
   const category = useRecord('category', categoryId);
   const entries = useCashFlowEntries({ ...filter, categoryKey: getCategoryKey(category) });
@@ -47,7 +52,13 @@ export function CategoryEntries({ categoryId, ...filter }: Omit<CashFlowFilter, 
         items={entries}
         renderRow={(entry) => <EntryRow entry={entry} category={category} currency={filter.currency} />}
         formatMonthTotal={() => formatMoney(sumBy(entries, 'amount'), filter.currency)}
-        emptyState={<EmptyState icon="receipt-outline" title={t('empty.title', { month: formatMonth(filter.month) })} message={t('empty.entriesMessage')} />}
+        emptyState={
+          <EmptyState
+            icon="receipt-outline"
+            title={t('empty.title', { month: formatMonth(filter.month) })}
+            message={t('empty.entriesMessage')}
+          />
+        }
       />
     </Screen>
   );

@@ -38,7 +38,10 @@ export function PersonalInsights(): ReactNode {
             <Chip
               key={flow.currency}
               role="checkbox"
-              label={joinDetails(flow.currency, t('spentAmount', { amount: formatMoney(flow.spending.total, flow.currency) }))}
+              label={joinDetails(
+                flow.currency,
+                t('spentAmount', { amount: formatMoney(flow.spending.total, flow.currency) })
+              )}
               isSelected={flow.currency === currency}
               onPress={() => setSelectedCurrency(flow.currency)}
             />
@@ -47,13 +50,26 @@ export function PersonalInsights(): ReactNode {
       )}
       <CashFlowCard figures={figures} onSelectMonth={changeMonth} />
       {usedFlowKinds.length === 0 ? (
-        <EmptyMonth month={period.month} hasHistory={byCurrency.length > 0} onAddExpense={() => showOverlay(<TransactionSheet />)} />
+        <EmptyMonth
+          month={period.month}
+          hasHistory={byCurrency.length > 0}
+          onAddExpense={() => showOverlay(<TransactionSheet />)}
+        />
       ) : (
-        <TopChangeSection breakdown={current.spending} previous={previous.spending} currency={currency} onOpenCategory={createEntryOpener('spending')} />
+        <TopChangeSection
+          breakdown={current.spending}
+          previous={previous.spending}
+          currency={currency}
+          onOpenCategory={createEntryOpener('spending')}
+        />
       )}
       {usedFlowKinds.map((flowKind) => (
         <Section key={flowKind} title={t(`flowsByCategory.${flowKind}`)}>
-          <CategoryBreakdown breakdown={current[flowKind]} currency={currency} onOpenCategory={createEntryOpener(flowKind)} />
+          <CategoryBreakdown
+            breakdown={current[flowKind]}
+            currency={currency}
+            onOpenCategory={createEntryOpener(flowKind)}
+          />
         </Section>
       ))}
       <Text variant="caption" color="muted" align="center">
