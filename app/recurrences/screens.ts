@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { RecurrencesScreen } from './recurrences';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +8,4 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const recurrenceScreens: ScreenRegistry = {};
+export const recurrenceScreens: ScreenRegistry = { Recurrences: { component: RecurrencesScreen, path: 'repeating' } };

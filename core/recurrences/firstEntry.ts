@@ -41,14 +41,20 @@ function toTransactionTemplate({ accountId, kind, purpose, amount, note, categor
   return { type: 'transaction', accountId, kind, purpose, amount, note, categoryId };
 }
 
-function toTransferTemplate(leg: Transaction, otherLeg: Transaction): Template {
+async function loadTransferTemplate(
+  context: CommandContext,
+  leg: Transaction,
+  otherLeg: Transaction
+): Promise<Template> {
   const [outgoing, incoming] = leg.kind === 'transfer_out' ? [leg, otherLeg] : [otherLeg, leg];
+  const source = await requireOwnRecord(context, 'account', outgoing.accountId);
+  const destination = await requireOwnRecord(context, 'account', incoming.accountId);
   return {
     type: 'transfer',
     fromAccountId: outgoing.accountId,
     toAccountId: incoming.accountId,
     amount: outgoing.amount,
-    receivedAmount: incoming.amount,
+    receivedAmount: source.currency === destination.currency ? null : incoming.amount,
     note: outgoing.note,
   };
 }
@@ -66,6 +72,8 @@ export async function linkFirstTransaction(
   updateRecord(context, 'transaction', transaction, { recurrenceId });
   if (otherLeg) updateRecord(context, 'transaction', otherLeg, { recurrenceId });
 
-  const template = otherLeg ? toTransferTemplate(transaction, otherLeg) : toTransactionTemplate(transaction);
+  const template = otherLeg
+    ? await loadTransferTemplate(context, transaction, otherLeg)
+    : toTransactionTemplate(transaction);
   return { teamId: null, userId, createdBy: null, template, anchorDate: date };
 }

@@ -6,6 +6,7 @@ import { Refusal } from '@/core/commands/refusal';
 import { requireOwnRecord, updateRecord } from '@/core/commands/write';
 import { createExpense } from '@/core/expenses/commands';
 import { deriveId } from '@/core/ids';
+import { repeatExpenseLink } from '@/core/links/commands';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { ChangeSet, type StagedChange } from '@/core/records/changeSet';
 import { getScopeFromFields } from '@/core/records/definition';
@@ -31,13 +32,14 @@ async function assertAccountsAreOpen(context: CommandContext, { accountId, toAcc
   }
 }
 
-function createEntry(context: CommandContext, recurrence: Recurrence): Promise<unknown> {
+async function createEntry(context: CommandContext, recurrence: Recurrence): Promise<unknown> {
   const { template, nextDate } = recurrence;
   const identity = { id: deriveId(recurrence.id, nextDate), date: nextDate };
   switch (template.type) {
     case 'expense': {
       const teamId = getScopeFromFields(recurrence).id;
-      return createExpense(context, { ...omit(template, 'type'), ...identity, teamId }, recurrence.id);
+      const expense = await createExpense(context, { ...omit(template, 'type'), ...identity, teamId }, recurrence.id);
+      return repeatExpenseLink(context, expense, recurrence.lastPostedDate);
     }
     case 'transaction':
       return createTransaction(context, { ...omit(template, 'type'), ...identity }, recurrence.id);
