@@ -5,7 +5,7 @@ import { getConversionFormValues } from './conversion';
 import { SEVERAL_PAYERS, type ExpenseDraft, type ExpenseFormValues } from './expenses';
 
 /** An existing expense, or whatever is known of a new one. */
-export type ExpensePrefill = Partial<ExpenseMoney & Omit<ExpenseDraft, 'money'>>;
+export type ExpensePrefill = Partial<ExpenseMoney & Omit<ExpenseDraft, 'money'> & Pick<ExpenseFormValues, 'frequency'>>;
 
 type Split = Pick<ExpenseMoney, 'splitMode' | 'participants'>;
 
@@ -46,6 +46,6 @@ export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill)
     accountId: null,
     accountAmount: '',
     receipts: [],
-    frequency: null,
+    frequency: prefill.frequency ?? null,
   };
 }

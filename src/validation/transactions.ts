@@ -56,7 +56,7 @@ export function getTransactionFormValues(
     note: prefill.note ?? '',
     categoryId: prefill.categoryId ?? null,
     date: prefill.date ?? getToday(),
-    frequency: null,
+    frequency: prefill.frequency ?? null,
   };
 }
 

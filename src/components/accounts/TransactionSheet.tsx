@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STANDALONE_ENTRY_TYPES } from '@/core/accounts/transactions';
+import type { Frequency } from '@/core/recurrences/records';
 import { Sheet } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useLastChoice } from '@/src/hooks/usePreferences';
@@ -11,7 +12,7 @@ import { TransactionFormSheet } from './form/TransactionFormSheet';
 import { useCreateEntry } from './form/useCreateEntry';
 
 /** Adds an expense, income, refund or transfer. Without `accountId`, it starts on the account last spent from. */
-export function TransactionSheet({ accountId }: { accountId?: string }): ReactNode {
+export function TransactionSheet({ accountId, frequency }: { accountId?: string; frequency?: Frequency }): ReactNode {
   const { t } = useTranslation('accounts');
   const createEntry = useCreateEntry();
   const accounts = useSelectableAccounts(accountId);
@@ -37,7 +38,7 @@ export function TransactionSheet({ accountId }: { accountId?: string }): ReactNo
     <TransactionFormSheet
       title={t('entry.newTitle')}
       accounts={accounts}
-      prefill={{ entryType: 'expense', accountId: initialAccount.id }}
+      prefill={{ entryType: 'expense', accountId: initialAccount.id, frequency }}
       entryTypes={accounts.length > 1 ? [...STANDALONE_ENTRY_TYPES, 'transfer'] : STANDALONE_ENTRY_TYPES}
       canRepeat
       onSubmit={saveEntry}
