@@ -6,15 +6,17 @@ import { DefaultSplitSheet, EditGroupSheet } from '@/src/components/groups/Group
 import { ListRow, MissingRecordScreen, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useCommand } from '@/src/hooks/useCommand';
+import { useGroupExport } from '@/src/hooks/useExports';
 import { useTeam } from '@/src/hooks/useTeam';
 import { joinDetails } from '@/src/utils/format';
 
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactNode {
-  const { t } = useTranslation(['groups', 'members', 'categories', 'expenses']);
+  const { t } = useTranslation(['groups', 'members', 'categories', 'expenses', 'recurrences', 'exports']);
   const { openScreen } = useAppNavigation();
   const { tryCommand } = useCommand();
   const { teamId } = route.params;
   const group = useTeam(teamId);
+  const exportGroup = useGroupExport(teamId);
   if (!group) return <MissingRecordScreen title={t('settings.title')} />;
 
   const { team, actor, currentMembers, canManage } = group;
@@ -61,8 +63,22 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
             hasChevron
             onPress={() => openScreen('Categories', { teamId })}
           />
+          <ListRow
+            icon="repeat-outline"
+            tone="positive"
+            title={t('recurrences:groupTitle')}
+            hasChevron
+            onPress={() => openScreen('Recurrences', { teamId })}
+          />
         </RowGroup>
         <RowGroup>
+          <ListRow
+            icon="share-outline"
+            tone="neutral"
+            title={t('exports:group.title')}
+            subtitle={t('exports:group.description')}
+            onPress={exportGroup}
+          />
           <ListRow
             icon="trash-outline"
             tone="neutral"

@@ -6,7 +6,7 @@ import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } 
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 
 export function GroupsScreen(): ReactNode {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'imports']);
   const { openScreen } = useAppNavigation();
   return (
     <Screen
@@ -24,6 +24,14 @@ export function GroupsScreen(): ReactNode {
             subtitle={t('join.description')}
             hasChevron
             onPress={() => openScreen('Join')}
+          />
+          <ListRow
+            icon="download-outline"
+            tone="neutral"
+            title={t('imports:splitwise.title')}
+            subtitle={t('imports:splitwise.description')}
+            hasChevron
+            onPress={() => openScreen('SplitwiseImport')}
           />
         </RowGroup>
       </ScreenScroll>

@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { SplitwiseImportScreen } from './splitwise-import';
+import { StatementImportScreen } from './statement-import';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const importScreens: ScreenRegistry = {};
+export const importScreens: ScreenRegistry = {
+  SplitwiseImport: { component: SplitwiseImportScreen, path: 'import/splitwise' },
+  StatementImport: { component: StatementImportScreen, path: 'account/:accountId/import' },
+};

@@ -5,7 +5,7 @@ import { getLocaleSeparators } from './format';
 
 export type AmountError = 'empty' | 'invalid' | 'tooManyDecimals' | 'tooLarge';
 
-interface NumberParts {
+export interface NumberParts {
   isNegative: boolean;
   integer: string;
   fraction: string;
@@ -25,7 +25,8 @@ function normalizeDigits(text: string): string {
   return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16)).replace('٫', '.');
 }
 
-function splitNumber(text: string): NumberParts | null {
+/** Splits a number with an optional sign, currency and grouping into its digits. Null if `text` is not a number. */
+export function splitNumber(text: string): NumberParts | null {
   const match = text.length <= MAX_TEXT_LENGTH && NUMBER_WITH_AFFIXES.exec(normalizeDigits(text));
   if (!match) return null;
   const [, prefix = '', rawBody = '', suffix = ''] = match;
@@ -55,6 +56,26 @@ function splitNumber(text: string): NumberParts | null {
   };
 }
 
+/** True for a number such as `1.234`, whose only separator is valid both as decimal and as grouping separator. */
+export function hasAmbiguousSeparator({ onlySeparator, integer, fraction }: NumberParts): boolean {
+  return onlySeparator !== null && fraction.length === 3 && /^[1-9]\d{0,2}$/.test(integer);
+}
+
+export function readSeparatorAsGrouping(parts: NumberParts): NumberParts {
+  return { ...parts, integer: parts.integer + parts.fraction, fraction: '', onlySeparator: null };
+}
+
+/** Returns the number times 10 to the power of `decimals`. Never rounds. */
+export function scaleNumber(
+  { isNegative, integer, fraction }: NumberParts,
+  decimals: number
+): { amount: number } | { error: AmountError } {
+  if (/[1-9]/.test(fraction.slice(decimals))) return { error: 'tooManyDecimals' };
+  const magnitude = Number(integer + fraction.slice(0, decimals).padEnd(decimals, '0'));
+  if (magnitude > LIMITS.amountMinorUnits) return { error: 'tooLarge' };
+  return { amount: isNegative ? 0 - magnitude : magnitude };
+}
+
 /** Parses a rate, price, quantity or percent to a decimal string. A single point or comma is the decimal separator. */
 export function parseDecimal(text: string): string | null {
   const parts = splitNumber(text.trim());
@@ -74,19 +95,10 @@ export function validateAmount(
   if (!parts) return { error: 'invalid' };
 
   const decimals = getCurrencyDecimals(currency);
-  let { integer, fraction } = parts;
-  const couldBeGrouping = parts.onlySeparator !== null && fraction.length === 3 && decimals < 3;
-  if (couldBeGrouping) {
-    const isGrouping = parts.onlySeparator === getLocaleSeparators(locale).grouping && /^[1-9]\d{0,2}$/.test(integer);
-    if (!isGrouping) return { error: 'tooManyDecimals' };
-    integer += fraction;
-    fraction = '';
-  }
-  if (/[1-9]/.test(fraction.slice(decimals))) return { error: 'tooManyDecimals' };
-
-  const magnitude = Number(integer + fraction.slice(0, decimals).padEnd(decimals, '0'));
-  if (magnitude > LIMITS.amountMinorUnits) return { error: 'tooLarge' };
-  return { amount: parts.isNegative ? 0 - magnitude : magnitude };
+  const couldBeGrouping = parts.onlySeparator !== null && parts.fraction.length === 3 && decimals < 3;
+  if (!couldBeGrouping) return scaleNumber(parts, decimals);
+  const isGrouping = parts.onlySeparator === getLocaleSeparators(locale).grouping && hasAmbiguousSeparator(parts);
+  return isGrouping ? scaleNumber(readSeparatorAsGrouping(parts), decimals) : { error: 'tooManyDecimals' };
 }
 
 export function parseAmount(text: string, currency: string, locale: string): number | null {

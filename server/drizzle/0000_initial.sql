@@ -304,6 +304,35 @@ CREATE TABLE "goals" (
 	CONSTRAINT "goals_target_check" CHECK ("goals"."target" between 1 and 10000000000000)
 );
 --> statement-breakpoint
+CREATE TABLE "import_edits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"before" jsonb NOT NULL,
+	CONSTRAINT "import_edits_action_check" CHECK ("import_edits"."action" in ('match', 'pair'))
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"account_id" uuid,
+	"group_id" uuid,
+	"mapping" jsonb,
+	"fingerprint" text,
+	"added_count" integer NOT NULL,
+	"matched_count" integer NOT NULL,
+	"undone_at" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "holdings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -605,6 +634,9 @@ ALTER TABLE "contributions" ADD CONSTRAINT "contributions_user_id_users_id_fk" F
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contributions" ADD CONSTRAINT "contributions_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_edits" ADD CONSTRAINT "import_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_edits" ADD CONSTRAINT "import_edits_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trades" ADD CONSTRAINT "trades_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -690,6 +722,10 @@ CREATE INDEX "contributions_user_id_index" ON "contributions" USING btree ("user
 CREATE INDEX "contributions_goal_id_index" ON "contributions" USING btree ("goal_id");--> statement-breakpoint
 CREATE INDEX "contributions_transaction_id_index" ON "contributions" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "import_edits_user_id_index" ON "import_edits" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "import_edits_import_id_index" ON "import_edits" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "imports_user_id_index" ON "imports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "imports_account_id_index" ON "imports" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_account_id_index" ON "holdings" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "trades_user_id_index" ON "trades" USING btree ("user_id");--> statement-breakpoint
