@@ -34,9 +34,10 @@ export async function deleteUser(context: CommandContext, references: UserRefere
   await anonymizeDebts(context, references.draftDebtIds);
   await deleteScope(context, { kind: 'user', id: context.actorId });
 
-  // `getMany` omits the records deleted above.
   for (const { type, field, recordIds } of references.idReferences) {
     for (const record of await context.records.getMany(type, recordIds)) {
+      // The steps above have already replaced some references, such as a team's `ownerId`.
+      if (Reflect.get(record, field) !== context.actorId) continue;
       updateRecord(context, type, record, { ...getAnonymousFields(record), [field]: null });
     }
   }

@@ -25,6 +25,7 @@ export function useAttachmentRuntimeLifecycle(onRefusal: (upload: Upload) => voi
       const isSignedOut = appRuntime.sessions.getSession()?.userId !== userRuntime.userId;
       // Unsent uploads belong to the user, and are sent when they sign in again.
       if (isSignedOut) runtime.clearCache().catch(console.error);
+      if (appRuntime.sessions.isUserDeleted(userRuntime.userId)) runtime.discardUploads().catch(console.error);
     };
   }, [appRuntime, userRuntime, runtime, onRefusal]);
 
