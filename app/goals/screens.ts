@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/src/hooks/useAppNavigation';
+import { GoalScreen } from './goal';
+import { GoalsScreen } from './goals';
 
 declare module '@/src/hooks/useAppNavigation' {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module '@/src/hooks/useAppNavigation' {
   }
 }
 
-export const goalScreens: ScreenRegistry = {};
+export const goalScreens: ScreenRegistry = {
+  Goals: { component: GoalsScreen, path: 'goals' },
+  Goal: { component: GoalScreen, path: 'goal/:goalId' },
+};
