@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { insertRecord } from '@/core/commands/write';
+import { recordAttachment } from '@/test/support/attachments';
 import {
   addDebtPayment,
   addDisputeNote,
@@ -28,9 +27,7 @@ const getLastNotification = (user) => server.view.list('notification', 'userId',
 
 /** Returns the id of a new attachment of the debt `parentId`. */
 async function attachProof(parentId) {
-  const proof = { id: randomUUID(), debtId: parentId, parentType: 'debt', parentId };
-  await server.runServerCommand(borrower.id, (context) => insertRecord(context, 'attachment', proof));
-  return proof.id;
+  return (await recordAttachment(server, borrower.id, { parentType: 'debt', parentId })).id;
 }
 
 describe('payments', () => {
@@ -118,7 +115,7 @@ describe('settling with proof', () => {
   });
 
   test("another debt's attachment is not proof", async () => {
-    const proofId = await attachProof(await createDebt(lender));
+    const proofId = await attachProof(await createDebt(borrower));
 
     expect((await lender.tryCommand('debt.settle', { id: debtId, proofId })).status).toBe(403);
   });

@@ -62,7 +62,7 @@ export const debtStrings = {
   settle: {
     label: 'Settle',
     title: 'Settle this debt?',
-    withProof: 'You confirm that the attached proof is right, and that nothing more is owed.',
+    withProof: 'You confirm the attached proof. The remaining {{amount}} is no longer owed.',
     withoutProof: 'The remaining {{amount}} is recorded as repaid today.',
     confirmProof: 'Confirm proof',
     confirmRepaid: 'Mark repaid',

@@ -34,6 +34,7 @@ export const settingsStrings = {
     },
     passwordHint: 'To confirm that it is you',
     requested: 'Deletion requested. We sent you an email.',
+    pending: 'Requested. Cancel at the top of this screen.',
     scheduled: 'Your data will be deleted on {{date}}.',
     cancel: 'Cancel deletion',
     cancelled: 'Your data will be kept',

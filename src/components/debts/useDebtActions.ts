@@ -47,7 +47,7 @@ export function useDebtActions(details: DebtDetails): Record<ActionName, () => P
       const amount = formatMoney(remainingAmount, debt.currency);
       const isConfirmed = await confirmAction({
         title: t('settle.title'),
-        message: proofId ? t('settle.withProof') : t('settle.withoutProof', { amount }),
+        message: t(proofId ? 'settle.withProof' : 'settle.withoutProof', { amount }),
         confirmLabel: t(proofId ? 'settle.confirmProof' : 'settle.confirmRepaid'),
       });
       if (!isConfirmed) return;

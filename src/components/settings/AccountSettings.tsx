@@ -17,15 +17,14 @@ export function AccountSettings(): ReactNode {
           hasChevron
           onPress={() => showOverlay(<PasswordSheet />)}
         />
-        {deletionRequestedAt === null && (
-          <ListRow
-            icon="trash-outline"
-            tone="negative"
-            title={t('deletion.title')}
-            hasChevron
-            onPress={() => showOverlay(<DeletionSheet />)}
-          />
-        )}
+        <ListRow
+          icon="trash-outline"
+          tone="negative"
+          title={t('deletion.title')}
+          subtitle={deletionRequestedAt === null ? undefined : t('deletion.pending')}
+          hasChevron
+          onPress={() => showOverlay(<DeletionSheet />)}
+        />
       </RowGroup>
     </Section>
   );
