@@ -1,6 +1,7 @@
 import type { ServerContext } from '@/server/context';
 import { findUserIdByEmail } from '@/server/db/users';
 import { seedAccounts } from './accounts';
+import { seedAttachments } from './attachments';
 import { seedBusiness } from './business';
 import { seedDebts } from './debts';
 import { seedGoals } from './goals';
@@ -14,6 +15,7 @@ import { seedTasks } from './tasks';
 /** In dependency order. */
 const SEEDERS = [
   seedGroups,
+  seedAttachments,
   seedAccounts,
   seedInvestments,
   seedRecurrences,

@@ -89,7 +89,7 @@ export class MemoryServer {
 
 class MemoryUser extends TestUser {
   constructor(
-    private server: MemoryServer,
+    readonly server: MemoryServer,
     id,
     name,
     email

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+import { useRefusedUploads } from '@/src/hooks/useAttachments';
 import { useRefusedEdits, useSyncStatus } from '@/src/hooks/useSyncStatus';
 
 export function SyncBanner(): ReactNode {
@@ -9,14 +10,18 @@ export function SyncBanner(): ReactNode {
   const { isOffline, pendingCount, isStorageFull } = useSyncStatus();
   const { entries } = useRefusedEdits();
   const { openScreen } = useAppNavigation();
-  const lastRefused = entries[entries.length - 1];
+  const uploads = useRefusedUploads();
+  const refusalMessages = [
+    ...uploads.map(({ refusalMessage }) => refusalMessage),
+    ...entries.map(({ refusal }) => refusal?.message),
+  ];
   return (
     <>
-      {lastRefused && (
+      {refusalMessages.length > 0 && (
         <Notice
           isBanner
           tone="negative"
-          message={t('refusedBanner', { count: entries.length, message: lastRefused.refusal?.message ?? '' })}
+          message={t('refusedBanner', { count: refusalMessages.length, message: refusalMessages.at(-1) ?? '' })}
           action={{ label: t('review'), onPress: () => openScreen('UnsavedChanges') }}
         />
       )}
