@@ -13,12 +13,23 @@ beforeEach(async () => {
 });
 
 function addHolding(accountId) {
-  return ana.runCommand('holding.create', { id: randomUUID(), accountId, symbol: 'ACME', quantity: '10', costBasis: 10_000 });
+  return ana.runCommand('holding.create', {
+    id: randomUUID(),
+    accountId,
+    symbol: 'ACME',
+    quantity: '10',
+    costBasis: 10_000,
+  });
 }
 
 async function addRepeatingTransferInto(accountId) {
   const entryId = await addTransfer(ana, await createAccount(ana), accountId);
-  await ana.runCommand('recurrence.create', { id: randomUUID(), frequency: 'monthly', entryType: 'transaction', entryId });
+  await ana.runCommand('recurrence.create', {
+    id: randomUUID(),
+    frequency: 'monthly',
+    entryType: 'transaction',
+    entryId,
+  });
   await ana.runCommand('transaction.delete', { id: entryId });
 }
 
@@ -93,21 +104,28 @@ describe('net worth', () => {
     const expenseId = await addExpense(ana, await createGroup(ana, ['Ben']), { amount: 1000 });
     await saveLink(ana, 'expense', expenseId, bankId);
 
-    expect(computeNetWorth(view, ana.id)).toEqual([{ currency: 'USD', total: 9500, parts: { accounts: 9000, owedToMe: 500 } }]);
+    expect(computeNetWorth(view, ana.id)).toEqual([
+      { currency: 'USD', total: 9500, parts: { accounts: 9000, owedToMe: 500 } },
+    ]);
   });
 
   test('card debt and debt to a group are subtracted', async () => {
     await createAccount(ana, { type: 'credit', openingBalance: -3000 });
     await addExpense(ana, await createGroup(ana, ['Ben']), { amount: 1000, paidBy: 'Ben' });
 
-    expect(computeNetWorth(view, ana.id)).toEqual([{ currency: 'USD', total: -3500, parts: { cards: -3000, owedByMe: -500 } }]);
+    expect(computeNetWorth(view, ana.id)).toEqual([
+      { currency: 'USD', total: -3500, parts: { cards: -3000, owedByMe: -500 } },
+    ]);
   });
 
   test('currencies are never added', async () => {
     await createAccount(ana, { openingBalance: 100 });
     await createAccount(ana, { openingBalance: 200, currency: 'EUR' });
 
-    expect(computeNetWorth(view, ana.id)).toMatchObject([{ currency: 'USD', total: 100 }, { currency: 'EUR', total: 200 }]);
+    expect(computeNetWorth(view, ana.id)).toMatchObject([
+      { currency: 'USD', total: 100 },
+      { currency: 'EUR', total: 200 },
+    ]);
   });
 
   test('the cash and holdings of an archived account count', async () => {

@@ -15,7 +15,11 @@ const buildPayment = (amount) => ({ kind: 'transfer_in', amount, date: '2026-01-
 
 describe('computeCardStatement', () => {
   test('only what was owed on the statement day is due', () => {
-    expect(computeCardStatement(CARD, PURCHASES, '2026-01-31')).toEqual({ statementDate: '2026-01-15', dueDate: '2026-02-09', amountDue: 50_000 });
+    expect(computeCardStatement(CARD, PURCHASES, '2026-01-31')).toEqual({
+      statementDate: '2026-01-15',
+      dueDate: '2026-02-09',
+      amountDue: 50_000,
+    });
   });
 
   test.each([
@@ -23,7 +27,9 @@ describe('computeCardStatement', () => {
     [50_000, 0],
     [200_000, 0],
   ])('a payment of %i leaves %i due', (amount, expectedAmountDue) => {
-    expect(computeCardStatement(CARD, [...PURCHASES, buildPayment(amount)], '2026-01-31').amountDue).toBe(expectedAmountDue);
+    expect(computeCardStatement(CARD, [...PURCHASES, buildPayment(amount)], '2026-01-31').amountDue).toBe(
+      expectedAmountDue
+    );
   });
 
   test('the unpaid part carries into the next statement', () => {
@@ -40,7 +46,10 @@ describe('computeCardStatement', () => {
     [5, 25, '2026-01-04', '2025-12-05', '2025-12-25'],
     [31, 30, '2026-02-01', '2026-01-31', '2026-02-28'],
   ])('statement day %i and due day %i on %s give %s and %s', (statementDay, dueDay, today, statementDate, dueDate) => {
-    expect(computeCardStatement({ ...CARD, statementDay, dueDay }, [], today)).toMatchObject({ statementDate, dueDate });
+    expect(computeCardStatement({ ...CARD, statementDay, dueDay }, [], today)).toMatchObject({
+      statementDate,
+      dueDate,
+    });
   });
 
   test('the statement is at most a month old and precedes its due date', () => {
@@ -54,9 +63,12 @@ describe('computeCardStatement', () => {
     );
   });
 
-  test.each([{ type: 'bank' }, { statementDay: null }, { dueDay: null }])('an account with %j has no statement', (fields) => {
-    expect(computeCardStatement({ ...CARD, ...fields }, PURCHASES, '2026-01-31')).toBeNull();
-  });
+  test.each([{ type: 'bank' }, { statementDay: null }, { dueDay: null }])(
+    'an account with %j has no statement',
+    (fields) => {
+      expect(computeCardStatement({ ...CARD, ...fields }, PURCHASES, '2026-01-31')).toBeNull();
+    }
+  );
 });
 
 describe('getCardBill', () => {

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { addTransaction, buildTransactionInput, createAccount, getOwnCategoryId, listBalances, pullCashFlow, saveLink } from '@/test/support/accounts';
+import {
+  addTransaction,
+  buildTransactionInput,
+  createAccount,
+  getOwnCategoryId,
+  listBalances,
+  pullCashFlow,
+  saveLink,
+} from '@/test/support/accounts';
 import { updateRecord } from '@/core/commands/write';
 import { addContribution, createGoal } from '@/test/support/goals';
 import { addExpense, createGroup } from '@/test/support/groups';
@@ -43,7 +51,9 @@ describe('transaction.create', () => {
     [{ purpose: 'settlement' }, 400],
     [{ kind: 'expense', purpose: 'refund' }, 422],
   ])('%j is refused with status %i', async (fields, expectedStatus) => {
-    expect((await ana.tryCommand('transaction.create', buildTransactionInput(bankId, fields))).status).toBe(expectedStatus);
+    expect((await ana.tryCommand('transaction.create', buildTransactionInput(bankId, fields))).status).toBe(
+      expectedStatus
+    );
   });
 
   test("another user's account is refused", async () => {
@@ -179,7 +189,15 @@ test.each(['transaction.update', 'transaction.delete'])('%s refuses the transact
   const accountId = await createAccount(ana, { type: 'investment' });
   const holdingId = randomUUID();
   await ana.runCommand('holding.create', { id: holdingId, accountId, symbol: 'ACME', quantity: '0', costBasis: 0 });
-  await ana.runCommand('trade.create', { id: randomUUID(), holdingId, side: 'buy', quantity: '1', amount: 500, date: '2026-08-01', usesCash: true });
+  await ana.runCommand('trade.create', {
+    id: randomUUID(),
+    holdingId,
+    side: 'buy',
+    quantity: '1',
+    amount: 500,
+    date: '2026-08-01',
+    usesCash: true,
+  });
   const [{ id }] = view.list('transaction', 'accountId', accountId);
 
   expect((await ana.tryCommand(type, { id })).message).toBe('Change this trade from its holding');

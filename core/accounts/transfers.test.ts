@@ -75,18 +75,29 @@ describe('transfer.create refuses', () => {
   });
 });
 
-test.each(['first', 'last'])('of two offline edits through different legs, the later wins whole if it arrives %s', async (arrival) => {
-  const savingsId = await createAccount(ana);
-  const id = await addTransfer(ana, bankId, cashId, { amount: 1000 });
-  const earlierEdit = { id, legs: { fromAccountId: bankId, toAccountId: cashId, amount: 2000 }, stamp: Date.now() - 2000 };
-  const laterEdit = { id: getIncomingLegId(id), legs: { fromAccountId: bankId, toAccountId: savingsId, amount: 1000 }, stamp: Date.now() - 1000 };
+test.each(['first', 'last'])(
+  'of two offline edits through different legs, the later wins whole if it arrives %s',
+  async (arrival) => {
+    const savingsId = await createAccount(ana);
+    const id = await addTransfer(ana, bankId, cashId, { amount: 1000 });
+    const earlierEdit = {
+      id,
+      legs: { fromAccountId: bankId, toAccountId: cashId, amount: 2000 },
+      stamp: Date.now() - 2000,
+    };
+    const laterEdit = {
+      id: getIncomingLegId(id),
+      legs: { fromAccountId: bankId, toAccountId: savingsId, amount: 1000 },
+      stamp: Date.now() - 1000,
+    };
 
-  for (const { stamp, ...input } of arrival === 'first' ? [laterEdit, earlierEdit] : [earlierEdit, laterEdit]) {
-    await ana.runCommand('transfer.update', input, { stamps: { legs: stamp }, base: { legs: 0 } });
+    for (const { stamp, ...input } of arrival === 'first' ? [laterEdit, earlierEdit] : [earlierEdit, laterEdit]) {
+      await ana.runCommand('transfer.update', input, { stamps: { legs: stamp }, base: { legs: 0 } });
+    }
+
+    expect(listBalances(view, bankId, cashId, savingsId)).toEqual([49_000, 0, 1000]);
   }
-
-  expect(listBalances(view, bankId, cashId, savingsId)).toEqual([49_000, 0, 1000]);
-});
+);
 
 test('no sequence of edits, deletions and restorations of a transfer changes the total', async () => {
   const stepArbitrary = fc.record({

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { getDefaultCategoryId } from '@/core/categories/defaults';
 import { postDueEntries } from '@/core/recurrences/posting';
-import { addTransaction, addTransfer, createAccount, getOwnCategoryId, listBalances, pullCashFlow, saveLink } from '@/test/support/accounts';
+import {
+  addTransaction,
+  addTransfer,
+  createAccount,
+  getOwnCategoryId,
+  listBalances,
+  pullCashFlow,
+  saveLink,
+} from '@/test/support/accounts';
 import { createGroupScenario } from '@/test/support/groupScenario';
 import { findMatchingTransaction } from './matching';
 
@@ -43,7 +51,8 @@ test('a share of March that is repaid in April is spending of March only', async
 });
 
 describe('link.save', () => {
-  const trySaveLink = (user, targetId, accountId) => user.tryCommand('link.save', { targetType: 'expense', targetId, accountId });
+  const trySaveLink = (user, targetId, accountId) =>
+    user.tryCommand('link.save', { targetType: 'expense', targetId, accountId });
 
   test('each of two payers links only their own part', async () => {
     const benAccountId = await createAccount(ben);
@@ -83,29 +92,42 @@ describe('link.save', () => {
     ['JPY', null, -15_000],
     ['USD', null, -9347],
     ['GBP', 7500, -7500],
-  ])('JPY 15,000 charged as USD 93.47, from a %s account with amount %s, changes it by %i', async (currency, amount, expectedBalance) => {
-    const accountId = await createAccount(ana, { currency });
-    const expenseId = await scenario.addExpense({ amount: 15_000, currency: 'JPY', chargedAmount: 9347 });
-    await saveLink(ana, 'expense', expenseId, accountId, amount);
-    expect(listBalances(view, accountId)).toEqual([expectedBalance]);
-  });
+  ])(
+    'JPY 15,000 charged as USD 93.47, from a %s account with amount %s, changes it by %i',
+    async (currency, amount, expectedBalance) => {
+      const accountId = await createAccount(ana, { currency });
+      const expenseId = await scenario.addExpense({ amount: 15_000, currency: 'JPY', chargedAmount: 9347 });
+      await saveLink(ana, 'expense', expenseId, accountId, amount);
+      expect(listBalances(view, accountId)).toEqual([expectedBalance]);
+    }
+  );
 
   test('an account in another currency needs the charged amount', async () => {
-    const result = await trySaveLink(ana, await scenario.addExpense({ amount: 1000 }), await createAccount(ana, { currency: 'EUR' }));
+    const result = await trySaveLink(
+      ana,
+      await scenario.addExpense({ amount: 1000 }),
+      await createAccount(ana, { currency: 'EUR' })
+    );
     expect(result.message).toBe('Enter the amount in EUR');
   });
 
   test('a member who did not pay is refused', async () => {
-    expect((await trySaveLink(ana, await scenario.addExpense({ amount: 1000, paidBy: 'Ben' }), bankId)).status).toBe(409);
+    expect((await trySaveLink(ana, await scenario.addExpense({ amount: 1000, paidBy: 'Ben' }), bankId)).status).toBe(
+      409
+    );
   });
 
   test('a user outside the group is refused', async () => {
     const outsider = await scenario.server.signUp('Olga');
-    expect((await trySaveLink(outsider, await scenario.addExpense({ amount: 1000 }), await createAccount(outsider))).status).toBe(403);
+    expect(
+      (await trySaveLink(outsider, await scenario.addExpense({ amount: 1000 }), await createAccount(outsider))).status
+    ).toBe(403);
   });
 
   test("another member's account is refused", async () => {
-    expect((await trySaveLink(ben, await scenario.addExpense({ amount: 1000, paidBy: 'Ben' }), bankId)).status).toBe(403);
+    expect((await trySaveLink(ben, await scenario.addExpense({ amount: 1000, paidBy: 'Ben' }), bankId)).status).toBe(
+      403
+    );
   });
 
   test("nothing reaches another member's feed", async () => {
@@ -149,7 +171,8 @@ describe('link.attach', () => {
 });
 
 describe('findMatchingTransaction', () => {
-  const findMatch = () => findMatchingTransaction(view, { accountId: bankId, kind: 'expense', amount: 1000, date: '2026-08-10' });
+  const findMatch = () =>
+    findMatchingTransaction(view, { accountId: bankId, kind: 'expense', amount: 1000, date: '2026-08-10' });
 
   test('prefers the closest date', async () => {
     await addTransaction(ana, bankId, { amount: 1000, date: '2026-08-06' });
@@ -157,10 +180,13 @@ describe('findMatchingTransaction', () => {
     expect(findMatch().id).toBe(closestId);
   });
 
-  test.each([{ amount: 1001 }, { kind: 'income' }, { date: '2026-08-15' }, { purpose: 'adjustment' }])('ignores a transaction with %j', async (fields) => {
-    await addTransaction(ana, bankId, { amount: 1000, date: '2026-08-10', ...fields });
-    expect(findMatch()).toBeUndefined();
-  });
+  test.each([{ amount: 1001 }, { kind: 'income' }, { date: '2026-08-15' }, { purpose: 'adjustment' }])(
+    'ignores a transaction with %j',
+    async (fields) => {
+      await addTransaction(ana, bankId, { amount: 1000, date: '2026-08-10', ...fields });
+      expect(findMatch()).toBeUndefined();
+    }
+  );
 });
 
 describe('a repeating expense that was paid from an account', () => {
@@ -168,10 +194,16 @@ describe('a repeating expense that was paid from an account', () => {
   beforeEach(async () => {
     recurrenceId = randomUUID();
     firstExpenseId = await scenario.addExpense({ amount: 90_000, date: '2026-01-01' });
-    await ana.runCommand('recurrence.create', { id: recurrenceId, frequency: 'monthly', entryType: 'expense', entryId: firstExpenseId });
+    await ana.runCommand('recurrence.create', {
+      id: recurrenceId,
+      frequency: 'monthly',
+      entryType: 'expense',
+      entryId: firstExpenseId,
+    });
     await saveLink(ana, 'expense', firstExpenseId, bankId);
   });
-  const postUntil = (today) => scenario.server.runServerCommand(ana.id, (context) => postDueEntries(context, recurrenceId, today));
+  const postUntil = (today) =>
+    scenario.server.runServerCommand(ana.id, (context) => postDueEntries(context, recurrenceId, today));
   const listDates = (type) => view.listAll(type).map(({ date }) => date);
 
   test('is paid from that account every time', async () => {
@@ -188,7 +220,10 @@ describe('a repeating expense that was paid from an account', () => {
 
   test.each([
     ['is archived', () => ana.runCommand('account.update', { id: bankId, archived: true })],
-    ['has another currency', async () => saveLink(ana, 'expense', firstExpenseId, await createAccount(ana, { currency: 'EUR' }), 83_000)],
+    [
+      'has another currency',
+      async () => saveLink(ana, 'expense', firstExpenseId, await createAccount(ana, { currency: 'EUR' }), 83_000),
+    ],
   ])('is posted without a transaction if the account %s', async (_description, changeAccount) => {
     await changeAccount();
     await postUntil('2026-02-01');

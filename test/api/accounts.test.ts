@@ -18,7 +18,14 @@ test('an opening balance of COP 214,390,720 survives a sync', async () => {
 });
 
 test("a card's details survive a sync", async () => {
-  const details = { type: 'credit', openingBalance: -500, creditLimit: 500_000, lastFourDigits: '0042', statementDay: 31, dueDay: 9 };
+  const details = {
+    type: 'credit',
+    openingBalance: -500,
+    creditLimit: 500_000,
+    lastFourDigits: '0042',
+    statementDay: 31,
+    dueDay: 9,
+  };
   const id = await createAccount(ana, details);
   expect((await ana.pullView()).get('account', id)).toMatchObject(details);
 });
@@ -57,7 +64,9 @@ test('a deletion and its undo in one request leave the transaction', async () =>
   const accountId = await createAccount(ana);
   const id = await addTransaction(ana, accountId, { amount: 1000 });
 
-  await ana.pushMutations(['transaction.delete', 'transaction.restore'].map((type) => ({ id: randomUUID(), type, input: { id } })));
+  await ana.pushMutations(
+    ['transaction.delete', 'transaction.restore'].map((type) => ({ id: randomUUID(), type, input: { id } }))
+  );
 
   expect(listBalances(await ana.pullView(), accountId)).toEqual([-1000]);
 });
@@ -66,7 +75,9 @@ test('five devices linking one expense at once debit the account once', async ()
   const accountId = await createAccount(ana);
   const targetId = await addExpense(ana, await createGroup(ana), { amount: 1000 });
 
-  await Promise.all(Array.from({ length: 5 }, () => ana.runCommand('link.save', { targetType: 'expense', targetId, accountId })));
+  await Promise.all(
+    Array.from({ length: 5 }, () => ana.runCommand('link.save', { targetType: 'expense', targetId, accountId }))
+  );
 
   expect(listBalances(await ana.pullView(), accountId)).toEqual([-1000]);
 });

@@ -31,7 +31,10 @@ for (const [accountName, legTitle] of [
   ['Bank', 'To Cash'],
   ['Cash', 'From Bank'],
 ]) {
-  test(`check 4: a transfer of 200 moves both balances, and deleting the ${accountName} leg removes both`, async ({ server, openApp }) => {
+  test(`check 4: a transfer of 200 moves both balances, and deleting the ${accountName} leg removes both`, async ({
+    server,
+    openApp,
+  }) => {
     const ana = await server.signUp('Ana');
     await createAccount(ana, { name: 'Bank', openingBalance: 50_000 });
     await createAccount(ana, { name: 'Cash', type: 'cash' });

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTransaction } from '@/core/accounts/transactions';
 import { insertRecord } from '@/core/commands/write';
-import { addTransaction, addTransfer, buildTransactionInput, createAccount, getOwnCategoryId, listBalances } from '@/test/support/accounts';
+import {
+  addTransaction,
+  addTransfer,
+  buildTransactionInput,
+  createAccount,
+  getOwnCategoryId,
+  listBalances,
+} from '@/test/support/accounts';
 import { FakeApi } from '@/test/support/fakeApi';
 import { fillField, pressButton, pressControl, renderApp } from './renderApp';
 
@@ -149,7 +156,13 @@ describe('the account screen', () => {
 
   test('"Pay bill" prefills a transfer of the amount due', async () => {
     const bankId = await createAccount(ana);
-    const cardId = await createAccount(ana, { name: 'Card', type: 'credit', openingBalance: -50_000, statementDay: 1, dueDay: 1 });
+    const cardId = await createAccount(ana, {
+      name: 'Card',
+      type: 'credit',
+      openingBalance: -50_000,
+      statementDay: 1,
+      dueDay: 1,
+    });
     await addTransaction(ana, cardId, { amount: 60_000, date: '2199-01-01' });
     await openAccount(cardId);
     await pressButton('Pay bill');
@@ -165,7 +178,13 @@ describe('the account screen', () => {
 
   test('an investment account shows its cash and its holdings apart', async () => {
     const accountId = await createAccount(ana, { type: 'investment', openingBalance: 2500 });
-    await ana.runCommand('holding.create', { id: randomUUID(), accountId, symbol: 'ACME', quantity: '10', costBasis: 10_000 });
+    await ana.runCommand('holding.create', {
+      id: randomUUID(),
+      accountId,
+      symbol: 'ACME',
+      quantity: '10',
+      costBasis: 10_000,
+    });
     await openAccount(accountId);
 
     expect(await screen.findByText('$125.00')).toBeOnTheScreen();
@@ -187,7 +206,9 @@ describe('the transaction screen', () => {
   const openTransaction = (id) => renderApp(api, ana, `/finance/transaction/${id}`);
 
   test('Undo brings a deleted transaction back while offline', async () => {
-    await openTransaction(await addTransaction(ana, await createAccount(ana, { openingBalance: 5000 }), { amount: 1000 }));
+    await openTransaction(
+      await addTransaction(ana, await createAccount(ana, { openingBalance: 5000 }), { amount: 1000 })
+    );
     api.isOffline = true;
     await pressButton('Delete');
     await screen.findAllByText('$50.00');
@@ -197,7 +218,9 @@ describe('the transaction screen', () => {
   });
 
   test('editing a transfer changes both legs', async () => {
-    await openTransaction(await addTransfer(ana, await createAccount(ana), await createAccount(ana, { name: 'Wallet' })));
+    await openTransaction(
+      await addTransfer(ana, await createAccount(ana), await createAccount(ana, { name: 'Wallet' }))
+    );
     await pressButton('Edit');
     await fillField('Amount', '25');
     await pressButton('Save');
@@ -206,7 +229,11 @@ describe('the transaction screen', () => {
   });
 
   test('a transfer without its other leg is edited alone', async () => {
-    const fields = buildTransactionInput(await createAccount(ana), { userId: ana.id, kind: 'transfer_in', purpose: 'transfer' });
+    const fields = buildTransactionInput(await createAccount(ana), {
+      userId: ana.id,
+      kind: 'transfer_in',
+      purpose: 'transfer',
+    });
     await api.runServerCommand(ana.id, (context) => insertRecord(context, 'transaction', buildTransaction(fields)));
     await openTransaction(fields.id);
     await pressButton('Edit');

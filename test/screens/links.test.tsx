@@ -14,7 +14,8 @@ beforeEach(async () => {
 });
 
 const openExpense = (id) => renderApp(api, ana, `/groups/expense/${id}`);
-const waitForTransactions = (expected) => waitFor(() => expect(api.view.listAll('transaction')).toMatchObject(expected));
+const waitForTransactions = (expected) =>
+  waitFor(() => expect(api.view.listAll('transaction')).toMatchObject(expected));
 
 describe('a new expense', () => {
   async function startExpenseFrom(accountName) {
@@ -88,7 +89,8 @@ describe('an expense paid from an account', () => {
     transactionId = await saveLink(ana, 'expense', expenseId, bankId);
   });
 
-  const raiseAmountAsBen = () => ben.runCommand('expense.update', { id: expenseId, money: buildMoney(group, { amount: 12_000 }) });
+  const raiseAmountAsBen = () =>
+    ben.runCommand('expense.update', { id: expenseId, money: buildMoney(group, { amount: 12_000 }) });
 
   async function editExpense(textsByLabel) {
     await openExpense(expenseId);

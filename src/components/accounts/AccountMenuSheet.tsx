@@ -5,6 +5,7 @@ import { confirmAction, MenuSheet, showOverlay } from '@/src/components/ui';
 import { useAccountUsage } from '@/src/hooks/useAccounts';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useCommand } from '@/src/hooks/useCommand';
+import { useAccountExport } from '@/src/hooks/useExports';
 import { showUndoToast } from '@/src/hooks/useToast';
 import { MatchBalanceSheet } from './MatchBalanceSheet';
 
@@ -14,6 +15,7 @@ export function AccountMenuSheet({ account }: { account: Account }): ReactNode {
   const { tryCommand } = useCommand();
   const { id, name, archived } = account;
   const { isUsed } = useAccountUsage(id);
+  const exportAccount = useAccountExport(id);
   const restoreAccount = (): Promise<boolean> => tryCommand('account.update', { id, archived: false });
 
   async function archiveAccount(): Promise<void> {
@@ -46,6 +48,7 @@ export function AccountMenuSheet({ account }: { account: Account }): ReactNode {
           label: t('menu.import'),
           onPress: () => openScreen('StatementImport', { accountId: id }),
         },
+        isUsed && { icon: 'share-outline', label: t('menu.export'), onPress: exportAccount },
         archived
           ? { icon: 'arrow-undo-outline', label: t('common:restore'), onPress: restoreAccount }
           : {
