@@ -20,7 +20,7 @@ export const TOPIC_BY_NOTIFICATION_TYPE = {
   expenseChanged: 'expenses',
   expenseDeleted: 'expenses',
   expenseRestored: 'expenses',
-  historyImported: 'expenses',
+  importUndone: 'expenses',
   recurrenceStopped: 'reminders',
   paymentClaimed: 'payments',
   paymentRecorded: 'payments',

@@ -15,7 +15,6 @@ export const notificationStrings = {
     expenseChanged: '{{actor}} changed an expense',
     expenseDeleted: '{{actor}} deleted an expense',
     expenseRestored: '{{actor}} restored an expense',
-    historyImported: '{{actor}} imported past expenses',
     importUndone: '{{actor}} undid an import',
     recurrenceStopped: 'A repeating entry could not be added, and is paused',
     paymentClaimed: '{{actor}} marked a payment as paid',
