@@ -13,13 +13,13 @@ test('check 3: a share marked paid with a photo is settled once the receiver con
   const fileChooser = benPage.waitForEvent('filechooser');
   await getButton(benPage, 'Choose a photo').click();
   await (await fileChooser).setFiles({ name: 'transfer.png', mimeType: 'image/png', buffer: buildPng() });
-  await expect(benPage.getByRole('button', { name: /^View .*\.jpg/ })).toBeVisible();
+  await expect(getButton(benPage, 'Remove transfer.png')).toBeVisible();
   await getButton(benPage, 'Save').click();
   await expect(getVisibleText(benPage, 'Claimed')).toBeVisible();
 
   const anaPage = await openApp(ana, '/home/notifications');
   await anaPage.getByRole('button', { name: /Ben.*\$33\.33/ }).click();
-  await expect(anaPage.getByRole('button', { name: /^View .*\.jpg/ })).toBeVisible();
+  await expect(getButton(anaPage, 'View transfer.png')).toBeVisible();
   await getButton(anaPage, 'Confirm').click();
 
   await expect(getVisibleText(benPage, 'Paid')).toHaveCount(2);

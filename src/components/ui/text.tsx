@@ -21,7 +21,7 @@ export function Text({ variant = 'body', color = 'text', align, grows, style, ..
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
-        { color: palette[color], textAlign: align, fontVariant: ['tabular-nums'] },
+        { color: palette[color], textAlign: align, fontVariant: ['tabular-nums'], minWidth: 0 },
         grows ? { flex: 1 } : { flexShrink: 1 },
         style,
       ]}
