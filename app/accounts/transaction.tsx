@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { canEditTransaction } from '@/core/accounts/transactions';
 import { EditTransactionSheet } from '@/src/components/accounts/EditTransactionSheet';
 import { RelatedRecordRows } from '@/src/components/accounts/RelatedRecordRows';
+import { TransactionActionRows } from '@/src/components/accounts/TransactionActionRows';
 import { TransactionHistory } from '@/src/components/accounts/TransactionHistory';
 import { TransactionSummaryCard } from '@/src/components/accounts/TransactionSummaryCard';
 import { useDeleteTransaction } from '@/src/components/accounts/useDeleteTransaction';
 import { LinkReviewNotice } from '@/src/components/links/LinkReviewNotice';
-import { SplitTransactionRow } from '@/src/components/links/SplitTransactionRow';
 import { MissingRecordScreen, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useRecord } from '@/src/hooks/useRecordView';
@@ -38,10 +38,10 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactN
       ]}
     >
       <ScreenScroll>
-        <LinkReviewNotice transaction={transaction} />
+        <LinkReviewNotice transaction={transaction} onDeleted={goBack} />
         <TransactionSummaryCard transaction={transaction} account={account} />
         <RelatedRecordRows transaction={transaction} />
-        <SplitTransactionRow transaction={transaction} account={account} />
+        <TransactionActionRows transaction={transaction} account={account} />
         <TransactionHistory transaction={transaction} account={account} />
       </ScreenScroll>
     </Screen>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { insertRecord } from '@/core/commands/write';
 import { addTransaction, addTransfer, createAccount, listBalances, saveLink } from '@/test/support/accounts';
 import { addContribution, createGoal } from '@/test/support/goals';
 import { addExpense, createGroup } from '@/test/support/groups';
@@ -33,7 +34,18 @@ async function addRepeatingTransferInto(accountId) {
   await ana.runCommand('transaction.delete', { id: entryId });
 }
 
+function addImport(accountId, undoneAt) {
+  const fields = { id: randomUUID(), userId: ana.id, accountId, fileName: 'statement.csv', undoneAt };
+  return server.runServerCommand(ana.id, (context) => insertRecord(context, 'import', fields));
+}
+
 describe('an unused account', () => {
+  test('may have an import that was undone', async () => {
+    const id = await createAccount(ana);
+    await addImport(id, Date.now());
+    expect((await ana.tryCommand('account.delete', { id })).status).toBe(200);
+  });
+
   test('can be deleted', async () => {
     const id = await createAccount(ana, { openingBalance: 500 });
     await ana.runCommand('account.delete', { id });
@@ -51,6 +63,7 @@ describe.each([
   ['a transaction', (id) => addTransaction(ana, id)],
   ['a holding', addHolding],
   ['a repeating transfer', addRepeatingTransferInto],
+  ['an import', (id) => addImport(id, null)],
 ])('an account with %s', (_description, addRecord) => {
   let id;
   beforeEach(async () => {

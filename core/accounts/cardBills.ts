@@ -4,7 +4,8 @@ import type { Account } from './records';
 import { computeCardStatement, type CardStatement } from './statement';
 import { accountTransactionsByDate } from './transactions';
 
-const DUE_SOON_DAYS = 3;
+/** How many days before its due date an unpaid bill is brought to the user's attention. */
+export const CARD_BILL_NOTICE_DAYS = 3;
 
 export interface CardBill extends CardStatement {
   account: Account;
@@ -14,7 +15,7 @@ export interface CardBill extends CardStatement {
 function getBillStatus({ amountDue, dueDate }: CardStatement, today: string): CardBill['status'] {
   if (amountDue === 0) return 'paid';
   if (dueDate < today) return 'overdue';
-  return dueDate <= addToDate(today, DUE_SOON_DAYS, 'day') ? 'dueSoon' : 'open';
+  return dueDate <= addToDate(today, CARD_BILL_NOTICE_DAYS, 'day') ? 'dueSoon' : 'open';
 }
 
 /** Returns the card's latest bill. Null if it fell due before the card was added, since its payment is not recorded. */

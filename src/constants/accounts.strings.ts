@@ -145,6 +145,7 @@ export const accountStrings = {
     goalHint: 'To change the amount, open the goal.',
     linkedHint: 'This changes only your account, not what the group sees.',
     savedToast: 'Saved in {{name}}',
+    transferSavedToast: 'Transfer saved',
   },
   row: {
     transferFrom: 'From {{name}}',
@@ -172,6 +173,10 @@ export const accountStrings = {
       goal: 'Deleted, also from its goal',
       other: 'Transaction deleted',
     },
+    sent: 'Sent {{amount}}',
+    received: 'Received {{amount}}',
+    refund: 'Record a refund',
+    refundDescription: 'For all or part of this expense',
     repayment: 'Neither spending nor income',
     goal: 'Goal',
     holding: 'Change this trade from its holding',

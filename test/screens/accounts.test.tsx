@@ -217,6 +217,26 @@ describe('the transaction screen', () => {
     expect(await screen.findByRole('button', { name: /Everyday/ })).toHaveTextContent(/\$40\.00/);
   });
 
+  test('rewording the note keeps the category', async () => {
+    const categoryId = getOwnCategoryId(ana, 'Dining');
+    await openTransaction(await addTransaction(ana, await createAccount(ana), { note: 'Lunch', categoryId }));
+    await pressButton('Edit');
+    await fillField('Note', 'Lunch with Ben');
+    await pressButton('Save');
+
+    await waitForRecords('transaction', [{ note: 'Lunch with Ben', categoryId }]);
+  });
+
+  test("a refund started from an expense takes that expense's category", async () => {
+    const categoryId = getOwnCategoryId(ana, 'Clothes');
+    await openTransaction(await addTransaction(ana, await createAccount(ana), { amount: 8000, categoryId }));
+    await pressButton(/Record a refund/);
+    await fillField('Amount', '30');
+    await pressButton('Save');
+
+    await waitForRecords('transaction', [{ amount: 8000 }, { purpose: 'refund', amount: 3000, categoryId }]);
+  });
+
   test('editing a transfer changes both legs', async () => {
     await openTransaction(
       await addTransfer(ana, await createAccount(ana), await createAccount(ana, { name: 'Wallet' }))

@@ -2,10 +2,9 @@ import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountTypeSchema, type Account } from '@/core/accounts/records';
-import { Card, LinkButton, RowGroup, Section } from '@/src/components/ui';
+import { LinkButton, RowGroup, Section } from '@/src/components/ui';
 import { useAccounts, useAccountValues } from '@/src/hooks/useAccounts';
 import { AccountRow } from './AccountRow';
-import { CreateAccountPrompt } from './CreateAccountPrompt';
 
 function AccountRows({ accounts }: { accounts: readonly Account[] }): ReactNode {
   return (
@@ -45,15 +44,7 @@ function ArchivedSection({ accounts }: { accounts: readonly Account[] }): ReactN
 /** The user's accounts in one section per type. */
 export function AccountList(): ReactNode {
   const { t } = useTranslation('accounts');
-  const accounts = useAccounts();
-  const [archivedAccounts, activeAccounts] = partition(accounts, 'archived');
-  if (accounts.length === 0) {
-    return (
-      <Card>
-        <CreateAccountPrompt reason="empty" />
-      </Card>
-    );
-  }
+  const [archivedAccounts, activeAccounts] = partition(useAccounts(), 'archived');
   return (
     <>
       {accountTypeSchema.options.map((type) => {

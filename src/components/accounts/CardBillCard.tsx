@@ -21,8 +21,8 @@ export function CardBillCard({ account, balance }: { account: Account; balance: 
       : t('card.nextStatement', { date: formatDate(getFirstDateAfter(today, account.statementDay)) });
   return (
     <Card>
-      <Inline gap="md">
-        <Stack grows>
+      <Inline gap="sm" justify="space-between" wraps>
+        <Stack grows={!bill} style={{ maxWidth: '100%' }}>
           <Text variant="caption" color="muted">
             {bill ? t('card.statementOf', { date: formatDate(bill.statementDate) }) : noBillMessage}
           </Text>

@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@/core/accounts/records';
-import { getSignedAmount } from '@/core/accounts/transactions';
 import { isExpense } from '@/core/links/payments';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useTransactionLink } from '@/src/hooks/useLinks';
 import { useRecord } from '@/src/hooks/useRecordView';
 import { useTeam } from '@/src/hooks/useTeam';
-import { formatSignedMoney } from '@/src/utils/format';
+import { formatMoney } from '@/src/utils/format';
 import { ACCOUNT_APPEARANCES } from './accountAppearance';
 import { ENTRY_APPEARANCES, useTransactionDescription } from './useTransactionDescription';
 
 const ACCOUNT_LABEL_KEYS = {
   income: 'account',
   expense: 'account',
-  transfer_out: 'entry.from',
-  transfer_in: 'entry.to',
+  transfer_out: 'detail.sent',
+  transfer_in: 'detail.received',
 } as const;
 
 function TransactionAccountRow({ transaction }: { transaction: Transaction }): ReactNode {
@@ -28,8 +27,7 @@ function TransactionAccountRow({ transaction }: { transaction: Transaction }): R
     <ListRow
       {...ACCOUNT_APPEARANCES[account.type]}
       title={account.name}
-      subtitle={t(ACCOUNT_LABEL_KEYS[transaction.kind])}
-      value={transaction.transferPairId ? formatSignedMoney(getSignedAmount(transaction), account.currency) : undefined}
+      subtitle={t(ACCOUNT_LABEL_KEYS[transaction.kind], { amount: formatMoney(transaction.amount, account.currency) })}
       hasChevron
       onPress={() => openScreen('Account', { accountId: account.id })}
     />

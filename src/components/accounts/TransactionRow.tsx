@@ -1,8 +1,10 @@
+import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@/core/accounts/records';
 import { canEditTransaction, getSignedAmount } from '@/core/accounts/transactions';
 import { Badge, ListRow, showOverlay, SwipeActions } from '@/src/components/ui';
+import { ACCOUNT_CAPTION_LENGTH } from '@/src/constants/accounts.config';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useTransactionLink } from '@/src/hooks/useLinks';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
@@ -55,7 +57,11 @@ export function TransactionRow({ transaction, runningBalance }: TransactionRowPr
         footer={review && <Badge tone="warning" label={t('row.needsReview')} />}
         value={formatSignedMoney(signedAmount, account.currency)}
         valueColor={signedAmount > 0 ? 'positive' : 'text'}
-        valueCaption={runningBalance === undefined ? account.name : describeBalance(account, runningBalance)}
+        valueCaption={
+          runningBalance === undefined
+            ? truncate(account.name, { length: ACCOUNT_CAPTION_LENGTH, omission: '…' })
+            : describeBalance(account, runningBalance)
+        }
         onPress={() => openScreen('Transaction', { transactionId: transaction.id })}
       />
     </SwipeActions>

@@ -5,14 +5,19 @@ import type { Frequency } from '@/core/recurrences/records';
 import { Sheet } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useLastChoice } from '@/src/hooks/usePreferences';
-import { showToast } from '@/src/hooks/useToast';
 import type { TransactionDraft } from '@/src/validation/transactions';
 import { CreateAccountPrompt } from './CreateAccountPrompt';
 import { TransactionFormSheet } from './form/TransactionFormSheet';
 import { useCreateEntry } from './form/useCreateEntry';
 
+interface TransactionSheetProps {
+  accountId?: string;
+  frequency?: Frequency;
+  prefill?: Partial<TransactionDraft>;
+}
+
 /** Adds an expense, income, refund or transfer. Without `accountId`, it starts on the account last spent from. */
-export function TransactionSheet({ accountId, frequency }: { accountId?: string; frequency?: Frequency }): ReactNode {
+export function TransactionSheet({ accountId, frequency, prefill }: TransactionSheetProps): ReactNode {
   const { t } = useTranslation('accounts');
   const createEntry = useCreateEntry();
   const accounts = useSelectableAccounts(accountId);
@@ -22,9 +27,6 @@ export function TransactionSheet({ accountId, frequency }: { accountId?: string;
   async function saveEntry(draft: TransactionDraft): Promise<void> {
     await createEntry(draft);
     if (draft.entryType === 'expense') rememberAccountId(draft.accountId);
-    const account = accounts.find(({ id }) => id === draft.accountId);
-    // On the account's own screen, the new row confirms the save.
-    if (account && account.id !== accountId) showToast({ message: t('entry.savedToast', { name: account.name }) });
   }
 
   if (!initialAccount) {
@@ -38,7 +40,7 @@ export function TransactionSheet({ accountId, frequency }: { accountId?: string;
     <TransactionFormSheet
       title={t('entry.newTitle')}
       accounts={accounts}
-      prefill={{ entryType: 'expense', accountId: initialAccount.id, frequency }}
+      prefill={{ entryType: 'expense', accountId: initialAccount.id, frequency, ...prefill }}
       entryTypes={accounts.length > 1 ? [...STANDALONE_ENTRY_TYPES, 'transfer'] : STANDALONE_ENTRY_TYPES}
       canRepeat
       onSubmit={saveEntry}

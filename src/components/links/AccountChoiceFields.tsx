@@ -51,6 +51,7 @@ interface AccountAmountFieldProps {
   account: Account | undefined;
   kind: PaymentKind;
   knownCurrencies: readonly string[];
+  hint?: string;
 }
 
 /** Asks for the amount in the account's currency. Renders nothing if the shared record already states it. */

@@ -7,7 +7,7 @@ import { ListRow, Notice, Sheet, showOverlay, Stack, useOverlay } from '@/src/co
 import { useCommand } from '@/src/hooks/useCommand';
 import { explainReview } from './describeReview';
 import { LinkSheet } from './LinkSheet';
-import { UnlinkRows } from './UnlinkRows';
+import { UnlinkRows, type UnlinkProps } from './UnlinkRows';
 
 function AmountChangeRows({ review }: { review: Extract<LinkReview, { reason: 'changed' }> }): ReactNode {
   const { t } = useTranslation('links');
@@ -49,7 +49,10 @@ function AmountChangeRows({ review }: { review: Extract<LinkReview, { reason: 'c
   );
 }
 
-export function LinkReviewSheet({ review }: { review: LinkReview }): ReactNode {
+export function LinkReviewSheet({
+  review,
+  onDeleted,
+}: { review: LinkReview } & Pick<UnlinkProps, 'onDeleted'>): ReactNode {
   const { title } = useTransactionDescription(review.transaction);
   return (
     <Sheet title={title}>
@@ -57,7 +60,7 @@ export function LinkReviewSheet({ review }: { review: LinkReview }): ReactNode {
       {review.reason === 'changed' ? (
         <AmountChangeRows review={review} />
       ) : (
-        <UnlinkRows transaction={review.transaction} />
+        <UnlinkRows transaction={review.transaction} onDeleted={onDeleted} />
       )}
     </Sheet>
   );

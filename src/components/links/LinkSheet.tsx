@@ -16,6 +16,7 @@ import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useMatchingTransaction, useRememberedAccount } from '@/src/hooks/useLinks';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
+import { formatMoney } from '@/src/utils/format';
 import {
   createLinkFormSchema,
   getAccountChoiceFields,
@@ -76,6 +77,7 @@ export function LinkSheet({ target, payment, transaction }: LinkSheetProps): Rea
         account={account}
         kind={kind}
         knownCurrencies={knownCurrencies}
+        hint={t('accountAmountHint', { amount: formatMoney(Math.abs(payment.amount), payment.currency) })}
       />
       {match && <FormMatchField control={control} name="usesMatch" match={match} />}
       {transaction && (

@@ -5,12 +5,25 @@ import { useDeleteTransaction } from '@/src/components/accounts/useDeleteTransac
 import { ListRow, Stack, useOverlay } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 
+export interface UnlinkProps {
+  transaction: Transaction;
+  /** Called after the user has deleted `transaction`. */
+  onDeleted?: () => void;
+}
+
 /** The two ways to end a link. Either closes the sheet that it is shown in. */
-export function UnlinkRows({ transaction }: { transaction: Transaction }): ReactNode {
+export function UnlinkRows({ transaction, onDeleted }: UnlinkProps): ReactNode {
   const { t } = useTranslation('links');
   const { close } = useOverlay();
   const { tryCommand } = useCommand();
   const deleteTransaction = useDeleteTransaction();
+
+  async function deleteEntry(): Promise<void> {
+    if (!(await deleteTransaction(transaction))) return;
+    close();
+    onDeleted?.();
+  }
+
   return (
     <Stack>
       <ListRow
@@ -24,7 +37,7 @@ export function UnlinkRows({ transaction }: { transaction: Transaction }): React
         tone="negative"
         title={t('review.delete')}
         subtitle={t('review.deleteDescription')}
-        onPress={async () => (await deleteTransaction(transaction)) && close()}
+        onPress={deleteEntry}
       />
     </Stack>
   );

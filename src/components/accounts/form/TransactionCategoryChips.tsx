@@ -1,15 +1,13 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { suggestCategoryId } from '@/core/categories/suggestCategory';
 import { FormCategoryChips } from '@/src/components/categories/FormCategoryChips';
+import { useSuggestedCategory } from '@/src/components/categories/useSuggestedCategory';
 import { useRecord } from '@/src/hooks/useRecordView';
 import { useTransactions } from '@/src/hooks/useTransactions';
 import type { TransactionDraft, TransactionFormValues } from '@/src/validation/transactions';
 
-/**
- * The income or expense categories, depending on the entry type. A note that was used before selects its earlier
- * category, unless the user has chosen one.
- */
+/** The income or expense categories, by entry type. A note that was used before selects its earlier category. */
 export function TransactionCategoryChips({
   form,
 }: {
@@ -21,14 +19,12 @@ export function TransactionCategoryChips({
   const category = useRecord('category', categoryId);
   const earlierCategory = useRecord('category', suggestCategoryId(useTransactions(), note));
   const suggestedId = earlierCategory?.kind === kind && !earlierCategory.archived ? earlierCategory.id : null;
-  const hasOtherKind = category !== undefined && category.kind !== kind;
-  const previousSuggestedId = useRef(suggestedId);
+  useSuggestedCategory({ control, name: 'categoryId' }, suggestedId);
 
+  // Switching between income and expense leaves a category of the other kind selected.
   useEffect(() => {
-    const followsSuggestion = hasOtherKind || categoryId === previousSuggestedId.current;
-    if (followsSuggestion && categoryId !== suggestedId) setValue('categoryId', suggestedId);
-    previousSuggestedId.current = suggestedId;
-  }, [setValue, categoryId, suggestedId, hasOtherKind]);
+    if (category && category.kind !== kind) setValue('categoryId', suggestedId);
+  }, [category, kind, suggestedId, setValue]);
 
   return <FormCategoryChips control={control} name="categoryId" teamId={null} kind={kind} />;
 }
