@@ -11,7 +11,7 @@ export const insightStrings = {
   groupSpending: 'Spent by the group',
   netRefund: 'More refunded than spent',
   whoPaid: 'Who paid',
-  whoConsumed: 'Who used it',
+  whoConsumed: 'Each person’s share',
   yourShare: 'your share',
   definition:
     'Spending is your own expenses, less refunds, plus your shares of group bills. Transfers and repayments do not count.',

@@ -5,7 +5,7 @@ export const investmentStrings = {
   add: 'Add holding',
   edit: 'Edit holding',
   chooseAccount: 'Add to which account?',
-  accounts: 'Accounts',
+  accounts: 'Accounts, with their cash',
   portfolioValue: 'Portfolio value',
   portfolioValueIn: 'Portfolio value in {{currency}}',
   allocation: 'Allocation',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Inline, Stack, Text, Touchable } from '@/src/components/ui';
+import { Divider, Inline, Stack, Text, Touchable } from '@/src/components/ui';
 import { CHART_SIZE } from '@/src/constants/charts.config';
 import { SPACE } from '@/src/constants/theme';
 import { BarGroup, type Bar } from './BarGroup';
@@ -19,51 +19,63 @@ interface ColumnChartProps {
   columns: readonly ChartColumn[];
   selectedKey: string;
   onSelect: (key: string) => void;
+  /** Labels the top of the scale. */
+  formatValue: (value: number) => string;
 }
 
 /** Columns on one scale. Each is a radio button. */
-export function ColumnChart({ label, columns, selectedKey, onSelect }: ColumnChartProps): ReactNode {
+export function ColumnChart({ label, columns, selectedKey, onSelect, formatValue }: ColumnChartProps): ReactNode {
   const maxValue = Math.max(...columns.flatMap(({ bars }) => bars.map(({ value }) => value)));
   return (
-    // The negative margin makes room for six 44-point targets in a card on a 320-point screen.
-    <Inline role="radiogroup" aria-label={label} style={{ marginHorizontal: -SPACE.sm }}>
-      {columns.map((column) => {
-        const isSelected = column.key === selectedKey;
-        return (
-          <Touchable
-            key={column.key}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={column.accessibilityLabel}
-            onPress={() => onSelect(column.key)}
-            style={{ flex: 1 }}
-          >
-            <Stack
-              align="center"
-              gap="xs"
-              paddingY="sm"
-              radius="control"
-              background={isSelected ? 'primaryTint' : undefined}
+    <Stack>
+      <Inline aria-hidden gap="sm">
+        <Text variant="caption" color="muted">
+          {formatValue(Math.max(maxValue, 0))}
+        </Text>
+        <Stack grows>
+          <Divider />
+        </Stack>
+      </Inline>
+      {/* The negative margin makes room for six 44-point targets in a card on a 320-point screen. */}
+      <Inline role="radiogroup" aria-label={label} style={{ marginHorizontal: -SPACE.sm }}>
+        {columns.map((column) => {
+          const isSelected = column.key === selectedKey;
+          return (
+            <Touchable
+              key={column.key}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={column.accessibilityLabel}
+              onPress={() => onSelect(column.key)}
+              style={{ flex: 1 }}
             >
-              <BarGroup
-                bars={column.bars}
-                maxValue={maxValue}
-                height={CHART_SIZE.barsHeight}
-                barWidth={column.bars.length > 1 ? CHART_SIZE.pairedBar : CHART_SIZE.bar}
-                gap={SPACE.xxs}
-              />
-              <Text
-                variant={isSelected ? 'captionStrong' : 'caption'}
-                color={isSelected ? 'primary' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
+              <Stack
+                align="center"
+                gap="xs"
+                paddingY="sm"
+                radius="control"
+                background={isSelected ? 'primaryTint' : undefined}
               >
-                {column.label}
-              </Text>
-            </Stack>
-          </Touchable>
-        );
-      })}
-    </Inline>
+                <BarGroup
+                  bars={column.bars}
+                  maxValue={maxValue}
+                  height={CHART_SIZE.barsHeight}
+                  barWidth={column.bars.length > 1 ? CHART_SIZE.pairedBar : CHART_SIZE.bar}
+                  gap={SPACE.xxs}
+                />
+                <Text
+                  variant={isSelected ? 'captionStrong' : 'caption'}
+                  color={isSelected ? 'primary' : 'muted'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
+                  {column.label}
+                </Text>
+              </Stack>
+            </Touchable>
+          );
+        })}
+      </Inline>
+    </Stack>
   );
 }

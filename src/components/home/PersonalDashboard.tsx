@@ -4,6 +4,7 @@ import { AccountRow } from '@/src/components/accounts/AccountRow';
 import { AccountSheet } from '@/src/components/accounts/AccountSheet';
 import { GoalRow } from '@/src/components/goals/GoalRow';
 import { GoalSheet } from '@/src/components/goals/GoalSheet';
+import { PendingDeletionNotice } from '@/src/components/settings/PendingDeletionNotice';
 import { LinkButton, ListRow, RowGroup, ScreenScroll, Section, showOverlay, type IconName } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
@@ -59,6 +60,7 @@ export function PersonalDashboard(): ReactNode {
   return (
     <ScreenScroll>
       <MonthSummaryCard />
+      <PendingDeletionNotice />
       <QuickActions />
       <PendingActions />
       <PreviewSection

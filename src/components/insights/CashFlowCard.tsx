@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FLOW_KINDS, type CashFlow } from '@/core/insights/cashFlow';
 import { BarList } from '@/src/components/charts';
-import { Card, Divider, KeyValueRow, MonthPicker, Stack } from '@/src/components/ui';
+import { Card, KeyValueRow, MonthPicker, Stack } from '@/src/components/ui';
 import type { PeriodFigures } from '@/src/hooks/useInsights';
 import { formatMoney } from '@/src/utils/format';
 import { FLOW_COLORS, TrendChart } from './TrendChart';
@@ -31,14 +31,11 @@ export function CashFlowCard({ figures: { current, trend }, onSelectMonth }: Cas
           }))}
         />
         {income.total > 0 && (
-          <>
-            <KeyValueRow
-              label={t(netAmount < 0 ? 'overspent' : 'leftOver')}
-              value={formatMoney(Math.abs(netAmount), currency)}
-              valueColor={netAmount < 0 ? 'negative' : 'positive'}
-            />
-            <Divider />
-          </>
+          <KeyValueRow
+            label={t(netAmount < 0 ? 'overspent' : 'leftOver')}
+            value={formatMoney(Math.abs(netAmount), currency)}
+            valueColor={netAmount < 0 ? 'negative' : 'positive'}
+          />
         )}
       </Stack>
       <TrendChart

@@ -25,12 +25,13 @@ export function CategoryBreakdown({
   breakdown: { month, categories },
   currency,
   onOpenCategory,
-}: BreakdownProps): ReactNode {
+  hidesChart,
+}: BreakdownProps & { hidesChart?: boolean }): ReactNode {
   const { t } = useTranslation('insights');
   const positiveTotal = sumBy(categories, ({ amount }) => Math.max(amount, 0));
   return (
     <RowGroup>
-      {positiveTotal > 0 && (
+      {!hidesChart && positiveTotal > 0 && (
         <Stack paddingY="lg">
           <DonutChart
             label={t('byCategory')}

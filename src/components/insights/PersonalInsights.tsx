@@ -69,6 +69,7 @@ export function PersonalInsights(): ReactNode {
             breakdown={current[flowKind]}
             currency={currency}
             onOpenCategory={createEntryOpener(flowKind)}
+            hidesChart={flowKind === 'income'}
           />
         </Section>
       ))}

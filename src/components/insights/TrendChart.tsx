@@ -35,5 +35,13 @@ export function TrendChart({ trend, currency, selectedMonth, onSelectMonth }: Tr
     }),
     bars: totals.map(({ flowKind, amount }) => ({ value: amount, color: FLOW_COLORS[flowKind] })),
   }));
-  return <ColumnChart label={t('trend')} columns={columns} selectedKey={selectedMonth} onSelect={onSelectMonth} />;
+  return (
+    <ColumnChart
+      label={t('trend')}
+      columns={columns}
+      selectedKey={selectedMonth}
+      onSelect={onSelectMonth}
+      formatValue={(amount) => formatMoney(amount, currency)}
+    />
+  );
 }
