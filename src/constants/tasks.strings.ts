@@ -101,8 +101,6 @@ export const taskStrings = {
     approved: '{{name}} approved it',
     rejected: '{{name}} rejected it and returned it to {{column}}',
     commented: '{{name}} commented',
-    attachmentAdded: '{{name}} attached a file',
-    attachmentRemoved: '{{name}} removed a file',
     checklistItemAdded: '{{name}} added “{{text}}” to the checklist',
     checklistItemRemoved: '{{name}} removed “{{text}}” from the checklist',
     itemChecked: 'ticked “{{text}}”',

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { useMemo } from 'react';
-import { computeCardStatement } from '@/core/accounts/statement';
+import { getCardBill } from '@/core/accounts/cardBills';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { getCardBillReminder, getDebtReminder, type DatedReminder } from '@/core/reminders/datedReminders';
 import type { Task } from '@/core/tasks/records';
@@ -49,8 +49,7 @@ function listDebtReminders(view: RecordView<'debt' | 'debtPayment'>): ScheduledR
 
 function listCardBillReminders(view: RecordView<'account' | 'transaction'>, today: string): ScheduledReminder[] {
   return view.listAll('account').flatMap((account) => {
-    const statement = computeCardStatement(account, view.list('transaction', 'accountId', account.id), today);
-    const reminder = getCardBillReminder(account, statement);
+    const reminder = getCardBillReminder(account, getCardBill(view, account, today));
     return reminder ? [toScheduledReminder('cardBill', reminder)] : [];
   });
 }

@@ -5,6 +5,7 @@ import { listDebtCandidates } from '@/server/jobs/reminders/debtCandidates';
 import { listTaskCandidates } from '@/server/jobs/reminders/taskCandidates';
 import { sendReminders } from '@/server/jobs/sendReminders';
 import { addOpenTask, createStudio, listNotifications } from '@/test/support/business';
+import { addDebtPayment, createDebt, createSentDebt, createSignedDebt } from '@/test/support/debts';
 import { addPersonalTask } from '@/test/support/tasks';
 import { startTestServer } from '@/test/support/testServer';
 
@@ -26,7 +27,7 @@ async function listCandidateIds(listCandidates, time) {
 }
 
 describe('a task reminder', () => {
-  const remindAt = Date.parse('2030-03-10T09:00Z');
+  const remindAt = Date.parse('2099-03-10T09:00Z');
   const listReminders = (user = ana) => listNotifications(user, 'taskReminder');
 
   test('is not sent before its time', async () => {
@@ -134,35 +135,25 @@ describe('a task reminder', () => {
 
 describe('the reminder of a debt due on 10 March', () => {
   const listReminders = (user = ana) => listNotifications(user, 'debtDue');
+  const terms = { amount: 10_000, dueAt: '2099-03-10' };
   let debtId;
 
-  const payDebt = (amount) =>
-    ana.runCommand('debtPayment.create', { id: randomUUID(), debtId, amount, date: '2030-03-01' });
-
   beforeEach(async () => {
-    debtId = randomUUID();
-    await ana.runCommand('debt.create', {
-      id: debtId,
-      direction: 'lent',
-      counterpartyName: 'Dev',
-      amount: 10_000,
-      currency: 'USD',
-      dueAt: '2030-03-10',
-    });
+    debtId = await createDebt(ana, terms);
   });
 
   test('is sent once, with the remaining amount', async () => {
-    await payDebt(4_000);
+    await addDebtPayment(ana, debtId, 4_000);
 
-    await runJob('2030-03-10T00:00Z');
-    await runJob('2030-03-11T00:00Z');
+    await runJob('2099-03-10T00:00Z');
+    await runJob('2099-03-11T00:00Z');
 
     expect(await listReminders()).toMatchObject([{ targetType: 'debt', targetId: debtId, amount: 6_000 }]);
   });
 
   test.each([
-    ['Asia/Tokyo', '2030-03-09T15:00Z'],
-    ['America/Los_Angeles', '2030-03-10T08:00Z'],
+    ['Asia/Tokyo', '2099-03-09T15:00Z'],
+    ['Pacific/Honolulu', '2099-03-10T10:00Z'],
   ])('is sent when that date begins in %s', async (timeZone, midnight) => {
     await updateProfile({ timeZone });
 
@@ -173,18 +164,39 @@ describe('the reminder of a debt due on 10 March', () => {
     expect(await listReminders()).toHaveLength(1);
   });
 
-  test('is not sent if the debt is settled', async () => {
-    await payDebt(10_000);
+  test('reaches each party in their own time zone', async () => {
+    const [lender, borrower] = await Promise.all(['Ben', 'Cleo'].map(server.signUp));
+    await borrower.runCommand('user.update', { id: borrower.id, timeZone: 'Pacific/Honolulu' });
+    await createSignedDebt(lender, borrower, terms);
 
-    await runJob('2030-03-10T00:00Z');
+    await runJob('2099-03-10T00:00Z');
+    await runJob('2099-03-10T10:00Z');
+
+    expect(await listReminders(lender)).toMatchObject([{ createdAt: Date.parse('2099-03-10T00:00Z') }]);
+    expect(await listReminders(borrower)).toMatchObject([{ createdAt: Date.parse('2099-03-10T10:00Z') }]);
+  });
+
+  test('is not sent while the debt awaits a signature', async () => {
+    const ben = await server.signUp('Ben');
+    await createSentDebt(ana, ben, terms);
+
+    await runJob('2099-03-10T00:00Z');
+
+    expect(await listReminders(ben)).toEqual([]);
+  });
+
+  test('is not sent if the debt is settled', async () => {
+    await addDebtPayment(ana, debtId, 10_000);
+
+    await runJob('2099-03-10T00:00Z');
 
     expect(await listReminders()).toEqual([]);
   });
 
   test('is no longer a candidate once sent', async () => {
-    await runJob('2030-03-10T00:00Z');
+    await runJob('2099-03-10T00:00Z');
 
-    expect(await listCandidateIds(listDebtCandidates, '2030-03-10T00:01Z')).not.toContain(debtId);
+    expect(await listCandidateIds(listDebtCandidates, '2099-03-10T00:01Z')).not.toContain(debtId);
   });
 });
 
@@ -205,21 +217,21 @@ describe('the reminder of a card bill due on 10 March', () => {
       statementDay: 15,
       dueDay: 10,
     });
-    await addTransaction('expense', 50_000, '2030-02-01');
+    await addTransaction('expense', 50_000, '2099-02-01');
   });
 
   test('is sent once, with the amount due', async () => {
-    await addTransaction('expense', 60_000, '2030-02-20');
+    await addTransaction('expense', 60_000, '2099-02-20');
 
-    await runJob('2030-03-07T00:00Z');
-    await runJob('2030-03-08T00:00Z');
+    await runJob('2099-03-07T00:00Z');
+    await runJob('2099-03-08T00:00Z');
 
     expect(await listReminders()).toMatchObject([{ targetId: accountId, subject: 'Travel card', amount: 50_000 }]);
   });
 
   test.each([
-    ['Asia/Tokyo', '2030-03-06T15:00Z'],
-    ['America/Los_Angeles', '2030-03-07T08:00Z'],
+    ['Asia/Tokyo', '2099-03-06T15:00Z'],
+    ['Pacific/Honolulu', '2099-03-07T10:00Z'],
   ])('is sent when 7 March begins in %s', async (timeZone, midnight) => {
     await updateProfile({ timeZone });
 
@@ -231,40 +243,48 @@ describe('the reminder of a card bill due on 10 March', () => {
   });
 
   test('is sent after downtime that outlasts the due date', async () => {
-    await runJob('2030-03-12T00:00Z');
+    await runJob('2099-03-12T00:00Z');
 
     expect(await listReminders()).toHaveLength(1);
   });
 
-  test('is not sent if the bill is paid', async () => {
-    await addTransaction('income', 50_000, '2030-03-01');
+  test('is not sent if the card was added after the due date', async () => {
+    await server.queryRows('update accounts set created_at = $1 where id = $2', [Date.parse('2099-03-11'), accountId]);
 
-    await runJob('2030-03-07T00:00Z');
+    await runJob('2099-03-12T00:00Z');
+
+    expect(await listReminders()).toEqual([]);
+  });
+
+  test('is not sent if the bill is paid', async () => {
+    await addTransaction('income', 50_000, '2099-03-01');
+
+    await runJob('2099-03-07T00:00Z');
 
     expect(await listReminders()).toEqual([]);
   });
 
   test('is sent if a backdated expense reopens a paid bill', async () => {
-    await addTransaction('income', 50_000, '2030-03-01');
-    await runJob('2030-03-07T00:00Z');
-    await addTransaction('expense', 2_000, '2030-02-10');
+    await addTransaction('income', 50_000, '2099-03-01');
+    await runJob('2099-03-07T00:00Z');
+    await addTransaction('expense', 2_000, '2099-02-10');
 
-    await runJob('2030-03-07T00:01Z');
+    await runJob('2099-03-07T00:01Z');
 
     expect(await listReminders()).toMatchObject([{ amount: 2_000 }]);
   });
 
   test("is followed by the next month's reminder", async () => {
-    await runJob('2030-03-07T00:00Z');
+    await runJob('2099-03-07T00:00Z');
 
-    await runJob('2030-04-07T00:00Z');
+    await runJob('2099-04-07T00:00Z');
 
     expect(await listReminders()).toHaveLength(2);
   });
 
   test("is not checked again on the same day while the owner's records are unchanged", async () => {
-    await runJob('2030-03-01T00:00Z');
+    await runJob('2099-03-01T00:00Z');
 
-    expect(await listCandidateIds(listCardBillCandidates, '2030-03-01T23:59Z')).not.toContain(accountId);
+    expect(await listCandidateIds(listCardBillCandidates, '2099-03-01T23:59Z')).not.toContain(accountId);
   });
 });

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@/core/dates';
 import { getPersonalBoardId, getProjectBoardId } from '@/core/tasks/boards';
+import { buildPng } from '@/test/support/attachments';
 import { addOpenTask, createStudio } from '@/test/support/business';
 import { addPersonalTask } from '@/test/support/tasks';
 import { expect, getButton, getField, getTab, getVisibleText, test } from './fixtures';
@@ -115,6 +117,24 @@ test('two offline edits merge by field, and the history notes the field that bot
   }
 });
 
+test('a photo attached in the editor reaches a teammate', async ({ server, openApp }) => {
+  const studio = await createStudio(server);
+  const memberPage = await openApp(studio.member, getProjectBoardPath(studio));
+
+  await getButton(memberPage, 'Add task').click();
+  await getField(memberPage, 'Title').fill('Order banners');
+  await getButton(memberPage, 'Add photo or file').click();
+  const fileChooser = memberPage.waitForEvent('filechooser');
+  await getButton(memberPage, 'Choose a photo').click();
+  await (await fileChooser).setFiles({ name: 'sketch.png', mimeType: 'image/png', buffer: buildPng() });
+  await expect(getButton(memberPage, /^View sketch/)).toBeVisible();
+  await getButton(memberPage, 'Save').click();
+
+  const viewerPage = await openApp(studio.viewer, getProjectBoardPath(studio));
+  await getCard(viewerPage, 'Order banners').click();
+  await expect(getButton(viewerPage, /^View sketch/)).toBeVisible();
+});
+
 test('a mouse drag in a wide window moves the card without opening it', async ({ server, openApp }) => {
   const page = await openPersonalBoard(server, openApp, { viewport: { width: 1600, height: 900 } });
   const start = await getCenter(getCard(page, 'Call the bank'));
@@ -150,6 +170,21 @@ test.describe('on a touch screen', () => {
     await touch.endTouch();
 
     await expect(getCard(getColumn(page, 'Done'), 'Call the bank')).toBeVisible();
+  });
+
+  test('a swipe across a card scrolls the board and leaves the card in its column', async ({ server, openApp }) => {
+    const page = await openPersonalBoard(server, openApp, TOUCH_CONTEXT_OPTIONS);
+    const start = await getCenter(getCard(page, 'Call the bank'));
+    // With timers paused, a slow machine cannot turn the swipe into a long press.
+    await page.clock.pauseAt(Date.now() + MINUTE_MS);
+
+    const touch = await startTouch(page, start);
+    await touch.moveToX(5);
+    await touch.endTouch();
+    await page.clock.resume();
+
+    await expect(getColumn(page, 'To do')).not.toBeInViewport({ ratio: 0.9 });
+    await expect(getCard(getColumn(page, 'To do'), 'Call the bank')).toBeAttached();
   });
 
   test('a tap opens the card', async ({ server, openApp }) => {

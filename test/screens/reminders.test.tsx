@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { DAY_MS } from '@/core/dates';
+import { createDebt } from '@/test/support/debts';
 import { FakeApi } from '@/test/support/fakeApi';
 import { addPersonalTask, FakePushChannel } from '@/test/support/tasks';
 import { renderApp } from './renderApp';
@@ -27,14 +28,7 @@ test('permission is not requested while there is nothing to schedule', async () 
 });
 
 test('a debt is scheduled for 09:00 on its due date', async () => {
-  await ana.runCommand('debt.create', {
-    id: randomUUID(),
-    direction: 'lent',
-    counterpartyName: 'Dev',
-    amount: 10_000,
-    currency: 'USD',
-    dueAt: '2030-03-10',
-  });
+  await createDebt(ana, { amount: 10_000, dueAt: '2030-03-10' });
 
   await startApp();
 

@@ -67,7 +67,7 @@ describe('boards', () => {
     await act(async () =>
       fireGestureHandler(getByGestureTestId(`longPressDrag:${taskId}`), [
         { state: State.BEGAN },
-        { state: State.ACTIVE, absoluteX: 100 },
+        { state: State.ACTIVE, absoluteX: 100, translationX: 0 },
         { state: State.ACTIVE, translationX: 580 },
         { state: endState, translationX: 580 },
       ])

@@ -21,11 +21,14 @@ async function sendCardBillReminder(
   context: CommandContext,
   transaction: Queryable,
   account: Account,
-  today: string
+  timeZone: string
 ): Promise<void> {
+  const today = getDateInTimeZone(context.now, timeZone);
   // The due date does not depend on the transactions, so they are loaded only if a reminder can follow.
   const dueDate = computeCardStatement(account, [], today)?.dueDate;
   if (!dueDate || today < getCardBillSendDate(dueDate)) return;
+  // As in `getCardBill`, a bill that was due before the card was added is ignored.
+  if (dueDate < getDateInTimeZone(account.createdAt, timeZone)) return;
   if ((await selectSentReminder(transaction, account.id, dueDate)).length > 0) return;
 
   const cardTransactions = await context.records.list('transaction', 'accountId', account.id);
@@ -41,10 +44,10 @@ async function checkCardBill(
 ): Promise<void> {
   const account = await context.records.get('account', accountId);
   if (!account) return;
-  const today = getDateInTimeZone(context.now, timeZone);
-  await sendCardBillReminder(context, transaction, account, today);
+  await sendCardBillReminder(context, transaction, account, timeZone);
 
-  const expiresAt = dayjs.tz(addToDate(today, 1, 'day'), timeZone).valueOf();
+  const tomorrow = addToDate(getDateInTimeZone(context.now, timeZone), 1, 'day');
+  const expiresAt = dayjs.tz(tomorrow, timeZone).valueOf();
   await transaction
     .insert(cardBillChecks)
     .values({ accountId, feedClock, expiresAt })

@@ -13,12 +13,13 @@ export function BoardColumns({ board }: { board: BoardDetails }): ReactNode {
   const columns = useBoardColumns(board);
   const layout = computeBoardLayout(useWindowDimensions().width, columns.length);
   const drag = useBoardDrag(layout);
-  const { viewportRef, scrollViewRef, draggedTask } = drag;
+  const { viewportRef, scrollViewRef, handleScroll, draggedTask } = drag;
   return (
     <View ref={viewportRef} collapsable={false} style={{ flex: 1 }}>
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
+        onScroll={handleScroll}
         snapToInterval={layout.columnWidth + layout.columnGap}
         decelerationRate="fast"
         contentContainerStyle={{

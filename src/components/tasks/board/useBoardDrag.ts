@@ -3,9 +3,10 @@ import type { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
   useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import type { Task } from '@/core/tasks/records';
@@ -23,6 +24,7 @@ export interface BoardDrag {
   viewportRef: AnimatedRef<View>;
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
+  handleScroll: ScrollHandlerProcessed;
   /** Relative to the viewport. */
   pointerPosition: SharedValue<Point>;
   /** Where the drag started, relative to the card. */
@@ -35,7 +37,11 @@ export interface BoardDrag {
 export function useBoardDrag(layout: BoardLayout): BoardDrag {
   const viewportRef = useAnimatedRef<View>();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    'worklet';
+    scrollOffset.set(contentOffset.x);
+  });
   const pointerPosition = useSharedValue({ x: 0, y: 0 });
   const grabOffset = useSharedValue({ x: 0, y: 0 });
   const [draggedTask, setDraggedTask] = useState<Task | null>(null);
@@ -51,6 +57,7 @@ export function useBoardDrag(layout: BoardLayout): BoardDrag {
     viewportRef,
     scrollViewRef,
     scrollOffset,
+    handleScroll,
     pointerPosition,
     grabOffset,
     draggedTask,

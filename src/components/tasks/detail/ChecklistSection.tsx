@@ -1,16 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checklistTextSchema } from '@/core/tasks/records';
-import { Card, CheckboxRow, LinkButton, ProgressBar, Section, showOverlay, Stack, Text } from '@/src/components/ui';
+import { checklistTextSchema, type ChecklistItem } from '@/core/tasks/records';
+import {
+  Card,
+  CheckboxRow,
+  Icon,
+  Inline,
+  LinkButton,
+  ProgressBar,
+  Section,
+  showOverlay,
+  Stack,
+  Text,
+} from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useChecklist, useChecklistProgress } from '@/src/hooks/useTasks';
 import { createId } from '@/src/utils/createId';
 import type { TaskProps } from '../taskProps';
 import { TextEntrySheet } from '../TextEntrySheet';
 
+function ChecklistRow({ item: { id, text, done }, canEdit }: { item: ChecklistItem; canEdit: boolean }): ReactNode {
+  const { tryCommand } = useCommand();
+  if (canEdit) {
+    return (
+      <CheckboxRow
+        label={text}
+        value={done}
+        onChange={(isDone) => tryCommand('checklistItem.update', { id, done: isDone })}
+      />
+    );
+  }
+  // A disabled CheckboxRow is dimmed below the contrast that text needs.
+  return (
+    <Inline accessible role="checkbox" aria-checked={done} aria-disabled aria-label={text} gap="md" paddingY="sm">
+      <Icon name={done ? 'checkbox' : 'square-outline'} color="muted" />
+      <Text grows>{text}</Text>
+    </Inline>
+  );
+}
+
 export function ChecklistSection({ task, board }: TaskProps): ReactNode {
   const { t } = useTranslation('tasks');
-  const { runCommand, tryCommand } = useCommand();
+  const { runCommand } = useCommand();
   const items = useChecklist(task.id);
   const progress = useChecklistProgress(task.id);
   if (items.length === 0 && !board.canEdit) return null;
@@ -42,14 +73,8 @@ export function ChecklistSection({ task, board }: TaskProps): ReactNode {
           </Text>
           <ProgressBar label={t('checklist.title')} percent={(100 * progress.doneCount) / progress.totalCount} />
           <Stack>
-            {items.map(({ id, text, done }) => (
-              <CheckboxRow
-                key={id}
-                label={text}
-                value={done}
-                isDisabled={!board.canEdit}
-                onChange={(isDone) => tryCommand('checklistItem.update', { id, done: isDone })}
-              />
+            {items.map((item) => (
+              <ChecklistRow key={item.id} item={item} canEdit={board.canEdit} />
             ))}
           </Stack>
         </Card>

@@ -119,9 +119,10 @@ export function describeTaskActivity(activity: Activity, board: BoardDetails): s
       return t('activity:conflict', { kept: describeItemState(after), lost: describeItemState(before) });
     case 'approved':
     case 'commented':
+      return t(`tasks:history.${action}`, { name });
     case 'attachmentAdded':
     case 'attachmentRemoved':
-      return t(`tasks:history.${action}`, { name });
+      return t(`activity:${action}`, { name });
     case 'rejected':
       return t('tasks:history.rejected', { name, column: String(after.column) });
     case 'checklistItemAdded':
