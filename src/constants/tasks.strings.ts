@@ -23,7 +23,7 @@ export const taskStrings = {
   },
   empty: {
     title: 'No tasks yet',
-    message: 'Add a task, then hold and drag it from column to column as the work moves on.',
+    message: 'Add a task, then hold and drag it from column to column.',
     readOnlyMessage: 'Tasks appear here when a member adds them.',
     action: 'Create first task',
   },
@@ -54,7 +54,7 @@ export const taskStrings = {
     reminderTime: 'Reminder time',
     hour: 'Hour',
     minute: 'Minute',
-    reminderInPast: 'Choose a time that has not passed',
+    reminderInPast: 'Choose a reminder time that has not passed',
   },
   checklist: {
     title: 'Checklist',

@@ -127,7 +127,7 @@ test('a photo attached in the editor reaches a teammate', async ({ server, openA
   const fileChooser = memberPage.waitForEvent('filechooser');
   await getButton(memberPage, 'Choose a photo').click();
   await (await fileChooser).setFiles({ name: 'sketch.png', mimeType: 'image/png', buffer: buildPng() });
-  await expect(getButton(memberPage, /^View sketch/)).toBeVisible();
+  await expect(getButton(memberPage, /^Remove sketch/)).toBeVisible();
   await getButton(memberPage, 'Save').click();
 
   const viewerPage = await openApp(studio.viewer, getProjectBoardPath(studio));

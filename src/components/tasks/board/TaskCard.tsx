@@ -12,7 +12,7 @@ import { useDueLabel } from '../useDueLabel';
 
 function IconCaption({ icon, text, color = 'muted' }: { icon: IconName; text: string; color?: ColorToken }): ReactNode {
   return (
-    <Inline gap="xs">
+    <Inline gap="xs" style={{ flexShrink: 1 }}>
       <Icon name={icon} size="smallIcon" color={color} />
       <Text variant="caption" color={color}>
         {text}
@@ -26,7 +26,7 @@ function AssigneeAvatars({ task: { assigneeIds }, board }: TaskProps): ReactNode
   const hiddenCount = assigneeIds.length - MAX_CARD_AVATAR_COUNT;
   const names = assigneeIds.map(board.getMemberName).join(', ');
   return (
-    <Inline role="img" aria-label={t('card.assignedTo', { names })} gap="xxs">
+    <Inline role="img" aria-label={t('card.assignedTo', { names })} gap="xxs" style={{ marginLeft: 'auto' }}>
       {assigneeIds.slice(0, MAX_CARD_AVATAR_COUNT).map((memberId) => (
         <MemberAvatar key={memberId} memberId={memberId} isSmall />
       ))}
@@ -53,11 +53,9 @@ export function TaskCard({ task, board, onPress }: TaskProps & { onPress?: () =>
       </Text>
       <TaskBadges task={task} />
       {(hasChecklist || hasAssignees || dueLabel !== undefined) && (
-        <Inline gap="sm">
-          <Inline grows wraps style={{ columnGap: SPACE.md }}>
-            {hasChecklist && <IconCaption icon="checkbox-outline" text={t('card.checklistCount', progress)} />}
-            {dueLabel && <IconCaption icon="calendar-outline" {...dueLabel} />}
-          </Inline>
+        <Inline wraps style={{ columnGap: SPACE.md, rowGap: SPACE.xs }}>
+          {hasChecklist && <IconCaption icon="checkbox-outline" text={t('card.checklistCount', progress)} />}
+          {dueLabel && <IconCaption icon="calendar-outline" {...dueLabel} />}
           {hasAssignees && <AssigneeAvatars task={task} board={board} />}
         </Inline>
       )}
