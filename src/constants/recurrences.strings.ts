@@ -1,6 +1,17 @@
 export const recurrenceStrings = {
-  title: 'Repeating entries',
   groupTitle: 'Repeating expenses',
+  personalTitle: 'Repeating entries',
+  group: {
+    emptyMessage: 'Choose Repeat when you add rent or a regular bill, and it is added for you on each date.',
+    createFirst: 'Create first repeating expense',
+  },
+  personal: {
+    emptyMessage:
+      'Choose Repeat when you add a salary, a subscription or a transfer, and it is added for you on each date.',
+    createFirst: 'Create first repeating entry',
+  },
+  emptyTitle: 'Nothing repeats yet',
+  add: 'Add repeating',
   repeat: 'Repeat',
   never: 'Never',
   frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
@@ -12,14 +23,6 @@ export const recurrenceStrings = {
   next: 'Next: {{date}}',
   paused: 'Paused',
   pauseReason: 'The entry for {{date}} was not added. {{reason}}',
-  empty: {
-    title: 'Nothing repeats yet',
-    groupMessage: 'Choose Repeat when you add rent or a regular bill, and it is added for you on each date.',
-    personalMessage:
-      'Choose Repeat when you add a salary, a subscription or a transfer, and it is added for you on each date.',
-    groupAction: 'Create first repeating expense',
-    personalAction: 'Create first repeating entry',
-  },
   actions: {
     label: 'Change',
     labelWithTitle: 'Change {{title}}',

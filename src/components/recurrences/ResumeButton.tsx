@@ -12,7 +12,6 @@ export function ResumeButton({ recurrence, title }: { recurrence: Recurrence; ti
   const { t } = useTranslation('recurrences');
   const { tryCommand } = useCommand();
   const today = useToday();
-  const label = t('resume.labelWithTitle', { title });
 
   function resumeFrom(fromDate: string): Promise<unknown> {
     return tryCommand('recurrence.resume', { id: recurrence.id, fromDate });
@@ -24,7 +23,7 @@ export function ResumeButton({ recurrence, title }: { recurrence: Recurrence; ti
     const firstFutureDate = getFirstDateAfter(recurrence, today);
     return showOverlay(
       <MenuSheet
-        title={label}
+        title={t('resume.label')}
         items={[
           {
             icon: 'play-outline',
@@ -43,5 +42,13 @@ export function ResumeButton({ recurrence, title }: { recurrence: Recurrence; ti
     );
   }
 
-  return <Button label={t('resume.label')} accessibilityLabel={label} onPress={resumeRecurrence} isSmall grows />;
+  return (
+    <Button
+      label={t('resume.label')}
+      accessibilityLabel={t('resume.labelWithTitle', { title })}
+      onPress={resumeRecurrence}
+      isSmall
+      grows
+    />
+  );
 }

@@ -1,1 +1,0 @@
-export { FormRepeatField } from './FormRepeatField';
