@@ -3,8 +3,11 @@ export const attachmentStrings = {
   sources: { title: 'Attach', camera: 'Take a photo', library: 'Choose a photo', document: 'Choose a file' },
   documentHint: 'PDF, image or office document, up to {{size}}',
   camera: { capture: 'Take photo', lightOn: 'Turn light on', lightOff: 'Turn light off' },
-  cameraUnavailable: 'Tallykin has no access to the camera. Choose a file instead.',
-  photosDenied: 'Tallykin has no access to your photos. Choose a file instead.',
+  accessDenied: {
+    camera: 'Tallykin has no access to the camera. Choose a file instead.',
+    library: 'Tallykin has no access to your photos. Choose a file instead.',
+  },
+  preparing: 'Preparing your photo',
   viewFile: 'View {{fileName}}',
   removeFile: 'Remove {{fileName}}',
   kilobytes: '{{size}} KB',

@@ -7,26 +7,23 @@ import { createId } from '@/src/utils/createId';
 import type { DraftFile } from '@/src/validation/attachments';
 import { showToast } from './useToast';
 
-// Each function throws a `Refusal` for a file that cannot be attached. A cancelled picker resolves to undefined.
+export { describeCapturedPhoto, type PickedFile };
 
-async function createDraftFile(file: PickedFile): Promise<DraftFile> {
+export function pickAttachableDocument(): Promise<PickedFile | undefined> {
+  return pickDocument({ types: ATTACHMENT_MIMES });
+}
+
+/** Says which access is missing, and opens the file picker, which needs none. */
+export function fallBackToDocument(deniedSource: 'camera' | 'library'): Promise<PickedFile | undefined> {
+  showToast({ message: t(`attachments:accessDenied.${deniedSource}`), isError: true });
+  return pickAttachableDocument();
+}
+
+export async function pickLibraryPhoto(): Promise<PickedFile | undefined> {
+  return (await isPhotoAccessDenied()) ? fallBackToDocument('library') : pickPhoto();
+}
+
+/** Compresses `file` if it is an image. Throws a `Refusal` if it cannot be attached. */
+export async function createDraftFile(file: PickedFile): Promise<DraftFile> {
   return { ...(await prepareAttachment(file)), id: createId() };
-}
-
-export async function pickDraftDocument(): Promise<DraftFile | undefined> {
-  const file = await pickDocument({ types: ATTACHMENT_MIMES });
-  return file && createDraftFile(file);
-}
-
-export async function pickDraftPhoto(): Promise<DraftFile | undefined> {
-  if (await isPhotoAccessDenied()) {
-    showToast({ message: t('attachments:photosDenied') });
-    return pickDraftDocument();
-  }
-  const file = await pickPhoto();
-  return file && createDraftFile(file);
-}
-
-export async function createDraftFromCapture(photoUri: string): Promise<DraftFile> {
-  return createDraftFile(await describeCapturedPhoto(photoUri));
 }

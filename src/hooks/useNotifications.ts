@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { toLocalDate } from '@/core/dates';
 import type { Notification } from '@/core/notifications/records';
 import { HISTORY_PAGE_SIZE } from '@/core/sync/protocol';
@@ -31,15 +31,19 @@ interface NotificationList extends History<Notification & { date: string }> {
 export function useNotifications(): NotificationList {
   const { tryCommand } = useCommand();
   const openTarget = useOpenNotificationTarget();
-  const history = usePagedHistory('/notifications', {}, useDeviceNotifications());
-  // The first pages repeat what the device holds. Showing one page at a time makes every `loadOlder` add rows.
+  const { entries, loadOlder: fetchNextPage } = usePagedHistory('/notifications', {}, useDeviceNotifications());
   const [shownCount, setShownCount] = useState(HISTORY_PAGE_SIZE);
   // A command changes only the records on the device, and older notifications exist only in fetched pages.
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set());
 
-  const notifications = history.entries.map((entry) => (markedIds.has(entry.id) ? { ...entry, read: true } : entry));
+  // The first pages repeat what the device holds, so filling the list can take several.
+  useEffect(() => {
+    if (entries.length < shownCount) fetchNextPage?.();
+  }, [entries, shownCount, fetchNextPage]);
+
+  const notifications = entries.map((entry) => (markedIds.has(entry.id) ? { ...entry, read: true } : entry));
   const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
-  const hasOlder = notifications.length > shownCount || history.loadOlder !== undefined;
+  const hasOlder = notifications.length > shownCount || fetchNextPage !== undefined;
 
   async function markRead(notificationIds: readonly string[]): Promise<void> {
     for (const ids of chunk(notificationIds, MARK_READ_BATCH_SIZE)) {
@@ -48,15 +52,10 @@ export function useNotifications(): NotificationList {
     }
   }
 
-  function loadOlder(): void {
-    setShownCount(shownCount + HISTORY_PAGE_SIZE);
-    history.loadOlder?.();
-  }
-
   return {
     entries: notifications.slice(0, shownCount).map((entry) => ({ ...entry, date: toLocalDate(entry.createdAt) })),
     unreadCount: unreadIds.length,
-    loadOlder: hasOlder ? loadOlder : undefined,
+    loadOlder: hasOlder ? () => setShownCount(shownCount + HISTORY_PAGE_SIZE) : undefined,
     markAllRead: () => markRead(unreadIds),
     openNotification(notification) {
       if (!notification.read) void markRead([notification.id]);

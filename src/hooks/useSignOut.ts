@@ -22,7 +22,8 @@ export function useSignOut(
       if (unsentCount > 0 && !(await confirmLoss(unsentCount))) return;
 
       sync.dispose();
-      await attachments.discardUploads();
+      // A storage error must not leave the user signed in.
+      await attachments.discardUploads().catch(console.error);
       // Offline, the tokens are only removed from this device, and expire on the server.
       await api.requestJson('/auth/sign-out', { body: {}, timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(noop);
       await replica.clearStorage({ keepsQueue: false });

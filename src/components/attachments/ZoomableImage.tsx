@@ -63,6 +63,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
         <Animated.View style={[{ flex: 1 }, zoomStyle]}>
           <Image
             source={{ uri }}
+            role="img"
             accessible
             aria-label={label}
             resizeMode="contain"

@@ -26,13 +26,13 @@ export function NotificationBell(): ReactNode {
           radius="pill"
           style={{
             position: 'absolute',
-            top: SPACE.xxs,
-            right: SPACE.xxs,
+            top: 0,
+            right: -SPACE.xs,
             minWidth: UNREAD_BADGE_SIZE,
             minHeight: UNREAD_BADGE_SIZE,
           }}
         >
-          <Text variant="captionStrong" color="gradientEnd" align="center" maxFontSizeMultiplier={1}>
+          <Text variant="captionStrong" color="gradientEnd" align="center" numberOfLines={1} maxFontSizeMultiplier={1}>
             {unreadCount > MAX_BADGE_COUNT ? t('badgeOverflow', { max: MAX_BADGE_COUNT }) : unreadCount}
           </Text>
         </Stack>

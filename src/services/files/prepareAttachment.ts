@@ -22,6 +22,9 @@ async function compressImage(file: PickedFile): Promise<PickedFile> {
   const image =
     scale < 1 ? await manipulation.resize({ width: Math.floor(original.width * scale) }).renderAsync() : original;
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded photo takes tens of megabytes of native memory, which should not wait for garbage collection.
+  for (const nativeObject of new Set([manipulation, original, image])) nativeObject.release();
+
   const sizeBytes = await getFileSize(uri);
   // A screenshot is often smaller, and always sharper, as a PNG.
   if (file.mime === 'image/png' && file.sizeBytes <= sizeBytes) return file;
