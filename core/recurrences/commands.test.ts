@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { getAccountBalance } from '@/core/accounts/balances';
 import { addToDate } from '@/core/dates';
+import { createAccount } from '@/test/support/accounts';
 import { buildMoney } from '@/test/support/groups';
 import { createGroupScenario } from '@/test/support/groupScenario';
 import {
@@ -20,12 +21,6 @@ beforeEach(async () => {
   scenario = await createGroupScenario();
   ({ server, view, users, group } = scenario);
 });
-
-async function addAccount(user, fields = {}) {
-  const input = { id: randomUUID(), name: 'Bank', type: 'bank', currency: 'USD', openingBalance: 0, ...fields };
-  await user.runCommand('account.create', input);
-  return input.id;
-}
 
 function getBalance(accountId) {
   return getAccountBalance(view, view.get('account', accountId));
@@ -77,7 +72,7 @@ describe('a repeating expense of member B', () => {
   });
 
   test('is paid from the account that paid the previous one', async () => {
-    const accountId = await addAccount(users.B);
+    const accountId = await createAccount(users.B);
     await users.B.runCommand('link.save', { targetType: 'expense', targetId: findExpense(FIRST_DATE).id, accountId });
     await postAsCreator('2026-09-30');
     expect(getBalance(accountId)).toBe(-270_000);
@@ -178,7 +173,7 @@ describe('a repeating expense of member B', () => {
 describe('a repeating transaction', () => {
   let accountId, id;
   beforeEach(async () => {
-    accountId = await addAccount(users.A);
+    accountId = await createAccount(users.A);
     id = await addRepeatingTransaction(users.A, { accountId, kind: 'income', amount: 250_000, date: FIRST_DATE });
   });
 
@@ -198,11 +193,11 @@ describe('a repeating transaction', () => {
   test('pauses when its account is archived', async () => {
     await users.A.runCommand('account.update', { id: accountId, archived: true });
     await postUntil(server, users.A, id, '2026-08-31');
-    expect(view.get('recurrence', id).pauseReason).toBe('The account Bank is archived');
+    expect(view.get('recurrence', id).pauseReason).toBe('The account Everyday is archived');
   });
 
   test("refuses a template that names another user's account", async () => {
-    const template = { ...view.get('recurrence', id).template, accountId: await addAccount(users.B) };
+    const template = { ...view.get('recurrence', id).template, accountId: await createAccount(users.B) };
     expect((await users.A.tryCommand('recurrence.update', { id, template })).status).toBe(403);
   });
 
@@ -220,8 +215,8 @@ test.each([
   ['one currency', 'USD', null, 40_000],
   ['two currencies', 'EUR', 18_000, 36_000],
 ])('a repeating transfer in %s posts both legs', async (_description, currency, receivedAmount, expectedBalance) => {
-  const fromAccountId = await addAccount(users.A);
-  const toAccountId = await addAccount(users.A, { currency });
+  const fromAccountId = await createAccount(users.A);
+  const toAccountId = await createAccount(users.A, { currency });
   const id = await addRepeatingTransfer(users.A, { fromAccountId, toAccountId, receivedAmount, date: FIRST_DATE });
   await postUntil(server, users.A, id, '2026-08-31');
   expect([getBalance(fromAccountId), getBalance(toAccountId)]).toEqual([-40_000, expectedBalance]);

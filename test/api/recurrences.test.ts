@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { connectDatabase } from '@/server/db/client';
 import { postRecurrences } from '@/server/jobs/postRecurrences';
+import { createAccount } from '@/test/support/accounts';
 import { createGroup } from '@/test/support/groups';
 import {
   addRepeatingExpense,
@@ -32,12 +32,6 @@ function runJob(isoTime, contextOverrides = {}) {
 
 async function listExpenseDates(recurrenceId) {
   return listEntryDates(await ana.pullView(), 'expense', recurrenceId);
-}
-
-async function addAccount() {
-  const id = randomUUID();
-  await ana.runCommand('account.create', { id, name: 'Bank', type: 'bank', currency: 'USD', openingBalance: 0 });
-  return id;
 }
 
 test('monthly from 31 July posts each month once after downtime', async () => {
@@ -78,13 +72,13 @@ test.each([
 });
 
 test('posts a personal transaction', async () => {
-  const id = await addRepeatingTransaction(ana, { accountId: await addAccount(), date: FIRST_DATE });
+  const id = await addRepeatingTransaction(ana, { accountId: await createAccount(ana), date: FIRST_DATE });
   await runJob('2026-08-31T12:00Z');
   expect(listEntryDates(await ana.pullView(), 'transaction', id)).toEqual([FIRST_DATE, '2026-08-31']);
 });
 
 test('posts both legs of a transfer', async () => {
-  const accountIds = { fromAccountId: await addAccount(), toAccountId: await addAccount() };
+  const accountIds = { fromAccountId: await createAccount(ana), toAccountId: await createAccount(ana) };
   const id = await addRepeatingTransfer(ana, { ...accountIds, date: FIRST_DATE });
   await runJob('2026-08-31T12:00Z');
   expect(listEntryDates(await ana.pullView(), 'transaction', id).slice(2)).toEqual(['2026-08-31', '2026-08-31']);
@@ -111,4 +105,11 @@ test("a removed member's recurrence is paused and the owner is notified", async 
   expect(view.listAll('notification')).toContainEqual(
     expect.objectContaining({ type: 'recurrenceStopped', targetId: group.id, subject: 'Rent' })
   );
+});
+
+test('a recurrence whose creator no longer has a user is paused', async () => {
+  const id = await addRepeatingExpense(ben, group, { date: FIRST_DATE });
+  await server.queryRows('update memberships set user_id = null where id = $1', [group.memberIds.Ben]);
+  await runJob('2026-08-31T12:00Z');
+  expect((await ana.pullView()).get('recurrence', id).pauseReason).not.toBeNull();
 });

@@ -44,8 +44,16 @@ export function recordAttachment(server, userId, fields) {
   return server.runServerCommand(userId, (context) => addAttachment(context, file));
 }
 
-/** Adds the attachment routes to `fakeApi`, and returns the stored bytes by attachment id. */
+/** Keeps an expo-file-system `File` as a part, as a phone does. Node's `FormData` converts it to a string. */
+class PhoneFormData extends Map {
+  append(name, value) {
+    this.set(name, value);
+  }
+}
+
+/** For screen tests. Adds the attachment routes to `fakeApi`, and returns the stored bytes by attachment id. */
 export function addAttachmentRoutes(fakeApi) {
+  globalThis.FormData = PhoneFormData;
   const bytesById = new Map();
   fakeApi.routes['POST /attachments'] = async ({ userId, body }) => {
     const { file, ...fields } = Object.fromEntries(body.entries());
