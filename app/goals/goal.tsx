@@ -37,6 +37,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
     if (isConfirmed && (await tryCommand('goal.delete', { id: goalId }))) goBack();
   }
 
+  const openContributionSheet = (): Promise<void> => showOverlay(<ContributionSheet goal={goal} />);
   return (
     <Screen
       title={goal.name}
@@ -44,9 +45,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
         { icon: 'create-outline', label: t('common:edit'), onPress: () => showOverlay(<GoalSheet goal={goal} />) },
         { icon: 'trash-outline', label: t('common:delete'), onPress: deleteGoal },
       ]}
-      floatingAction={
-        <FloatingButton label={t('contribution.add')} onPress={() => showOverlay(<ContributionSheet goal={goal} />)} />
-      }
+      floatingAction={<FloatingButton label={t('contribution.add')} onPress={openContributionSheet} />}
     >
       <MonthList
         header={<GoalSummaryCard goal={goal} />}
@@ -57,6 +56,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
             icon="flag-outline"
             title={t('contribution.emptyTitle')}
             message={t('contribution.emptyMessage')}
+            action={{ label: t('contribution.emptyAction'), onPress: openContributionSheet }}
           />
         }
       />

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { getAccountBalance } from '@/core/accounts/balances';
+import { computeNetWorth } from '@/core/accounts/netWorth';
 import { LIMITS } from '@/core/limits';
+import { createAccount } from '@/test/support/accounts';
 import { addContribution, buildContribution, createGoal } from '@/test/support/goals';
 import { MemoryServer } from '@/test/support/memoryServer';
 import { computeGoalProgress, savedAmountsByGoal } from './progress';
@@ -16,12 +17,6 @@ beforeEach(async () => {
 const getProgress = () =>
   computeGoalProgress(100_000, server.view.project(savedAmountsByGoal, user.id).get(goalId) ?? 0);
 const getBalance = (accountId) => getAccountBalance(server.view, server.view.get('account', accountId));
-
-async function createAccount(owner, fields = {}) {
-  const input = { id: randomUUID(), name: 'Bank', type: 'bank', currency: 'USD', openingBalance: 50_000, ...fields };
-  await owner.runCommand('account.create', input);
-  return input.id;
-}
 
 describe('progress', () => {
   test('250 and 150 toward 1,000 are 40% with 600 remaining', async () => {
@@ -62,6 +57,10 @@ describe('a contribution that debits an account', () => {
       purpose: 'goal',
       linkedId: contributionId,
     });
+  });
+
+  test('leaves net worth unchanged', () => {
+    expect(computeNetWorth(server.view, user.id)).toMatchObject([{ currency: 'USD', total: 50_000 }]);
   });
 
   test('restores the balance when it is deleted', async () => {

@@ -36,6 +36,7 @@ export const goalStrings = {
     debitedAmount: 'Amount taken from the account',
     emptyTitle: 'No contributions yet',
     emptyMessage: 'Add what you put aside for this goal.',
+    emptyAction: 'Create first contribution',
     delete: 'Delete contribution of {{amount}}',
     deleteTitle: 'Delete this contribution?',
     deleteMessage: '{{amount}} is taken off the goal.',

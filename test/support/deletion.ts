@@ -23,10 +23,27 @@ export async function uploadNamedImage(user, parentType, parentId) {
   return id;
 }
 
+/** Imports a statement whose only row matches `transactionId`, an expense of 5.00. */
+async function importMatchingStatement(user, accountId, transactionId) {
+  const fileName = `${user.name}.csv`;
+  const body = new FormData();
+  body.append('file', new Blob([`Date,Description,Amount\n${DATE},Bakery,-5.00\n`]), fileName);
+  const { mapping, rows } = await user.requestJson('/imports/statement?currency=USD', body);
+  const matchedRows = rows.map((row) => ({ ...row, decision: { action: 'match', transactionId } }));
+  await user.requestJson('/imports/statement/commit', {
+    id: randomUUID(),
+    accountId,
+    fileName,
+    mapping,
+    rows: matchedRows,
+  });
+}
+
 async function createPersonalRecords(user) {
   const accountId = await createRecord(user, 'account', { name: user.name, type: 'investment', currency: 'USD' });
   const entryId = await createRecord(user, 'transaction', { accountId, kind: 'expense', amount: 500, date: DATE });
   await createRecord(user, 'recurrence', { frequency: 'monthly', entryType: 'transaction', entryId });
+  await importMatchingStatement(user, accountId, entryId);
   const holdingId = await createRecord(user, 'holding', { accountId, symbol: 'ACME', quantity: '1', costBasis: 100 });
   await createRecord(user, 'trade', { holdingId, side: 'buy', quantity: '1', amount: 100, date: DATE, usesCash: true });
   await addContribution(user, await createGoal(user), { accountId });

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Section, showOverlay } from '@/src/components/ui';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
+import { useDataExport } from '@/src/hooks/useExports';
 import { DeletionSheet } from './DeletionSheet';
 import { PasswordSheet } from './PasswordSheet';
 
 export function AccountSettings(): ReactNode {
   const { t } = useTranslation('settings');
   const { deletionRequestedAt } = useCurrentUser();
+  const exportData = useDataExport();
   return (
     <Section title={t('account')}>
       <RowGroup>
@@ -17,6 +19,7 @@ export function AccountSettings(): ReactNode {
           hasChevron
           onPress={() => showOverlay(<PasswordSheet />)}
         />
+        <ListRow icon="download-outline" title={t('export')} onPress={exportData} />
         <ListRow
           icon="trash-outline"
           tone="negative"
