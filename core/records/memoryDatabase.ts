@@ -16,9 +16,9 @@ export class MemoryDatabase {
   private readonly tables = new Map<RecordType, MemoryTable<AnyRecord>>();
 
   readonly view: RecordView = {
-    get: (type, id) => (id ? this.getTable(type).allRecords.recordsById.get(id) : undefined),
+    get: (type, id) => (id ? this.getTable(type).getRecord(id) : undefined),
     list: (type, field, value) => this.getTable(type).selectRecords(field, value).listRecords(),
-    listAll: (type) => this.getTable(type).allRecords.listRecords(),
+    listAll: (type) => this.getTable(type).listRecords(),
     project: (projection, value) =>
       this.getTable(projection.type).selectRecords(projection.field, value).getProjection(projection),
   };

@@ -1,43 +1,4 @@
-import type { Accumulator } from './projections';
-
-interface AccumulatorFactory<Value, Result> {
-  createAccumulator(records: readonly Value[]): Accumulator<Value, Result>;
-}
-
-/** A set of records with cached snapshots, which keep their identity until a member of the set changes. */
-export class RecordSet<Value extends { id: string }> {
-  readonly recordsById = new Map<string, Value>();
-  private listSnapshot: readonly Value[] | null = null;
-  private readonly projections = new Map<object, { accumulator: Accumulator<Value, unknown>; snapshot: unknown }>();
-
-  setRecord(id: string, record: Value | null): void {
-    const previous = this.recordsById.get(id);
-    if (record) this.recordsById.set(id, record);
-    else this.recordsById.delete(id);
-    this.listSnapshot = null;
-    for (const projection of this.projections.values()) {
-      if (previous) projection.accumulator.remove(previous);
-      if (record) projection.accumulator.add(record);
-      projection.snapshot = null;
-    }
-  }
-
-  listRecords(): readonly Value[] {
-    this.listSnapshot ??= Array.from(this.recordsById.values());
-    return this.listSnapshot;
-  }
-
-  getProjection<Result>(factory: AccumulatorFactory<Value, Result>): Result {
-    const projection = this.projections.get(factory) ?? {
-      accumulator: factory.createAccumulator(this.listRecords()),
-      snapshot: null,
-    };
-    this.projections.set(factory, projection);
-    projection.snapshot ??= projection.accumulator.createSnapshot();
-    // The map is keyed by factory, so the snapshot has that factory's result type.
-    return projection.snapshot as Result;
-  }
-}
+import { RecordSet } from './recordSet';
 
 type Index<Value extends { id: string }> = Map<unknown, RecordSet<Value>>;
 
@@ -50,23 +11,40 @@ function getOrCreateSet<Value extends { id: string }>(index: Index<Value>, key: 
   return recordSet;
 }
 
+function getIndexKey(record: Record<string, unknown> | null, field: string): unknown {
+  return record && record[field];
+}
+
 /** The records of one type. Each index is built on first use and maintained from then on. */
 export class MemoryTable<Value extends { id: string }> {
-  readonly allRecords = new RecordSet<Value>();
   /** Incremented by every write. */
   revision = 0;
+  private readonly recordsById = new Map<string, Value>();
+  private listSnapshot: readonly Value[] | null = null;
   private readonly indexes = new Map<string, Index<Value>>();
 
+  getRecord(id: string): Value | undefined {
+    return this.recordsById.get(id);
+  }
+
+  listRecords(): readonly Value[] {
+    this.listSnapshot ??= Array.from(this.recordsById.values());
+    return this.listSnapshot;
+  }
+
   setRecord(id: string, record: Value | null): void {
-    const previous = this.allRecords.recordsById.get(id) ?? null;
+    const previous = this.recordsById.get(id) ?? null;
     if (previous === record) return;
     this.revision += 1;
-    this.allRecords.setRecord(id, record);
+    this.listSnapshot = null;
+    if (record) this.recordsById.set(id, record);
+    else this.recordsById.delete(id);
+
     for (const [field, index] of this.indexes) {
-      const previousKey: unknown = previous && Reflect.get(previous, field);
-      const key: unknown = record && Reflect.get(record, field);
-      if (previousKey !== null && previousKey !== key) index.get(previousKey)?.setRecord(id, null);
-      if (key !== null) getOrCreateSet(index, key).setRecord(id, record);
+      const previousKey = getIndexKey(previous, field);
+      const key = getIndexKey(record, field);
+      if (previousKey !== null && previousKey !== key) index.get(previousKey)?.replaceRecord(previous, null);
+      if (key !== null) getOrCreateSet(index, key).replaceRecord(previousKey === key ? previous : null, record);
     }
   }
 
@@ -75,9 +53,9 @@ export class MemoryTable<Value extends { id: string }> {
     if (!index) {
       index = new Map();
       this.indexes.set(field, index);
-      for (const record of this.allRecords.listRecords()) {
-        const key: unknown = Reflect.get(record, field);
-        if (key !== null) getOrCreateSet(index, key).setRecord(record.id, record);
+      for (const record of this.listRecords()) {
+        const key = getIndexKey(record, field);
+        if (key !== null) getOrCreateSet(index, key).replaceRecord(null, record);
       }
     }
     return getOrCreateSet(index, value);
