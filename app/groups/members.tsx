@@ -45,7 +45,7 @@ export function MembersScreen({
     if (
       await confirmAction({
         title: t('confirmLeave.title', { name: team.name }),
-        message: t('confirmLeave.message'),
+        message: t(team.kind === 'business' ? 'confirmLeave.business' : 'confirmLeave.group'),
         confirmLabel: t('actions.leave'),
         isDestructive: true,
       })

@@ -50,6 +50,7 @@ export const memberStrings = {
   },
   confirmLeave: {
     title: 'Leave {{name}}?',
-    message: 'You keep seeing the expenses and payments that name you, and nothing new.',
+    group: 'You keep seeing the expenses and payments that name you, and nothing new.',
+    business: 'You will no longer see its boards, projects or expenses.',
   },
 } as const;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { clearPriceChecks } from '@/src/services/priceChecks';
 import {
   createAppRuntime,
   createUserRuntime,
@@ -42,10 +43,12 @@ export function useUserRuntimeLifecycle(userId: string): UserRuntime | null {
     const stopSync = startSyncTriggers(runtime.sync);
     return () => {
       stopSync();
-      const isSignedOut = appRuntime.sessions.getSession()?.userId !== runtime.userId;
+      const isStillSignedIn = appRuntime.sessions.getSession()?.userId === runtime.userId;
+      if (isStillSignedIn) return;
       const isDeleted = appRuntime.sessions.isUserDeleted(runtime.userId);
       // The queue belongs to the user, and is sent when they sign in again.
-      if (isSignedOut) void runtime.replica.clearStorage({ keepsQueue: !isDeleted });
+      void runtime.replica.clearStorage({ keepsQueue: !isDeleted });
+      void clearPriceChecks(appRuntime.storage, runtime.userId);
       if (isDeleted) appRuntime.preferences.setState({ lastChoices: {} });
     };
   }, [appRuntime, runtime]);

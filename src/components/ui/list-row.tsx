@@ -30,7 +30,11 @@ interface ListRowProps {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.row, paddingVertical: SPACE.sm },
   grow: { flex: 1 },
-  value: { alignItems: 'flex-end', maxWidth: '60%' },
+  // A value that would leave the title less than its basis wraps onto its own line.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.inlineField },
+  value: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  valueCaption: { maxWidth: SIZE.inlineField + SPACE.xxl },
 });
 
 export function PendingSyncLabel(): ReactNode {
@@ -63,32 +67,34 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.grow}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {isPending && <PendingSyncLabel />}
-        {!isPending && Boolean(subtitle) && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
           </Text>
-        )}
-        {footer}
-      </View>
-      {Boolean(value ?? valueCaption) && (
-        <View style={styles.value}>
-          {Boolean(value) && (
-            <Text variant="strong" color={valueColor} align="right">
-              {value}
+          {isPending && <PendingSyncLabel />}
+          {!isPending && Boolean(subtitle) && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {subtitle}
             </Text>
           )}
-          {Boolean(valueCaption) && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {valueCaption}
-            </Text>
-          )}
+          {footer}
         </View>
-      )}
+        {Boolean(value ?? valueCaption) && (
+          <View style={styles.value}>
+            {Boolean(value) && (
+              <Text variant="strong" color={valueColor} align="right">
+                {value}
+              </Text>
+            )}
+            {Boolean(valueCaption) && (
+              <Text variant="caption" color="muted" align="right" numberOfLines={2} style={styles.valueCaption}>
+                {valueCaption}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
       {hasChevron && <Icon name="chevron-forward" size="mediumIcon" color="muted" />}
     </>
   );
