@@ -2,6 +2,14 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { getDefaultCategoryId } from '@/core/categories/defaults';
+import {
+  addTransaction,
+  addTransfer,
+  createAccount,
+  getOwnCategoryId,
+  pullCashFlow,
+  saveLink,
+} from '@/test/support/accounts';
 import { addExpense, createGroup } from '@/test/support/groups';
 import { addHolding, buildTrade, createBrokerage } from '@/test/support/investments';
 import { MemoryServer } from '@/test/support/memoryServer';
@@ -13,10 +21,6 @@ const date = '2026-03-15';
 
 let ana, ben, group, bankId, cardId;
 
-async function createAccount(user, fields) {
-  return createBrokerage(user, { type: 'bank', ...fields });
-}
-
 async function setUpUsers() {
   const server = new MemoryServer();
   ana = await server.signUp('Ana');
@@ -27,19 +31,13 @@ async function setUpUsers() {
 }
 beforeEach(setUpUsers);
 
-const getOwnCategoryId = (name) => getDefaultCategoryId({ kind: 'user', id: ana.id }, name);
 const getGroupCategoryId = (name) => getDefaultCategoryId({ kind: 'team', id: group.id }, name);
 const pullCashFlows = async (month = MARCH) => computeCashFlows(await ana.pullView(), ana.id, month);
 
-async function pullTotals(month = MARCH) {
-  const [flow] = await pullCashFlows(month);
-  return { spending: flow?.spending.total ?? 0, income: flow?.income.total ?? 0 };
-}
+const pullTotals = (month = MARCH) => pullCashFlow(ana, month);
 
-async function addCardTransaction(kind, amount, fields = {}) {
-  const id = randomUUID();
-  await ana.runCommand('transaction.create', { id, accountId: cardId, kind, amount, date, ...fields });
-  return id;
+function addCardTransaction(kind, amount, fields = {}) {
+  return addTransaction(ana, cardId, { kind, amount, date, ...fields });
 }
 
 function splitInHalf(amount, fields = {}) {
@@ -53,37 +51,22 @@ async function recordReceipt(receiver, payer, amount, fields = {}) {
   return id;
 }
 
-function linkToAccount(targetType, targetId, accountId) {
-  return ana.runCommand('link.save', { targetType, targetId, accountId });
-}
-
-function addTransfer(fromAccountId, toAccountId, amount, receivedAmount?) {
-  return ana.runCommand('transfer.create', {
-    id: randomUUID(),
-    fromAccountId,
-    toAccountId,
-    amount,
-    receivedAmount,
-    date,
-  });
-}
-
 describe('own accounts', () => {
   test('card purchases of 700 and 300 are spending once, although the bill is paid from the bank', async () => {
     await addCardTransaction('expense', 70_000);
     await addCardTransaction('expense', 30_000);
-    await addTransfer(bankId, cardId, 100_000);
+    await addTransfer(ana, bankId, cardId, { amount: 100_000, date });
     expect(await pullTotals()).toEqual({ spending: 100_000, income: 0 });
   });
 
   test('paying a card beyond zero is not income', async () => {
     await addCardTransaction('expense', 50_000);
-    await addTransfer(bankId, cardId, 60_000);
+    await addTransfer(ana, bankId, cardId, { amount: 60_000, date });
     expect(await pullTotals()).toEqual({ spending: 50_000, income: 0 });
   });
 
   test('clothes for 80.00 with 30.00 returned are 50.00 of Clothes and no income', async () => {
-    const categoryId = getOwnCategoryId('Clothes');
+    const categoryId = getOwnCategoryId(ana, 'Clothes');
     await addCardTransaction('expense', 8_000, { categoryId });
     await addCardTransaction('income', 3_000, { categoryId, purpose: 'refund' });
     expect(await pullCashFlows()).toMatchObject([
@@ -97,12 +80,16 @@ describe('own accounts', () => {
   });
 
   test('a salary is income', async () => {
-    await addCardTransaction('income', 300_000, { accountId: bankId });
+    await addTransaction(ana, bankId, { kind: 'income', amount: 300_000, date });
     expect(await pullTotals()).toEqual({ spending: 0, income: 300_000 });
   });
 
   test('a transfer of UAH 25,502.40 to USD 1,000.00 counts in neither currency', async () => {
-    await addTransfer(await createAccount(ana, { currency: 'UAH' }), bankId, 2_550_240, 100_000);
+    await addTransfer(ana, await createAccount(ana, { currency: 'UAH' }), bankId, {
+      amount: 2_550_240,
+      receivedAmount: 100_000,
+      date,
+    });
     expect(await pullCashFlows()).toEqual([]);
   });
 
@@ -133,32 +120,32 @@ describe('own accounts', () => {
 
 describe('group expenses', () => {
   test('100 on the card, split in half and repaid in cash, is spending of 50 and no income', async () => {
-    await linkToAccount('expense', await splitInHalf(10_000), cardId);
-    await linkToAccount('settlement', await recordReceipt(ana, ben, 5_000), await createAccount(ana, { type: 'cash' }));
+    await saveLink(ana, 'expense', await splitInHalf(10_000), cardId);
+    await saveLink(ana, 'settlement', await recordReceipt(ana, ben, 5_000), await createAccount(ana, { type: 'cash' }));
     expect(await pullTotals()).toEqual({ spending: 5_000, income: 0 });
   });
 
   test('a bank payment of 10 that is later split in half is spending of 5', async () => {
-    const id = await addCardTransaction('expense', 1_000, { accountId: bankId });
+    const id = await addTransaction(ana, bankId, { kind: 'expense', amount: 1_000, date });
     await ana.runCommand('link.attach', { id, targetType: 'expense', targetId: await splitInHalf(1_000) });
     expect(await pullTotals()).toEqual({ spending: 500, income: 0 });
   });
 
   test('a share counts in the month of the expense, not of the repayment', async () => {
     await addExpense(ben, group, { amount: 4_000, date });
-    await linkToAccount('settlement', await recordReceipt(ben, ana, 1_000, { date: '2026-04-02' }), bankId);
+    await saveLink(ana, 'settlement', await recordReceipt(ben, ana, 1_000, { date: '2026-04-02' }), bankId);
     expect([(await pullTotals(MARCH)).spending, (await pullTotals(APRIL)).spending]).toEqual([1_000, 0]);
   });
 
   test('a group refund lowers the share', async () => {
     await splitInHalf(10_000);
-    await linkToAccount('expense', await splitInHalf(4_000, { isRefund: true }), cardId);
+    await saveLink(ana, 'expense', await splitInHalf(4_000, { isRefund: true }), cardId);
     expect(await pullTotals()).toEqual({ spending: 3_000, income: 0 });
   });
 
   test('a transaction kept after its expense is deleted counts in full', async () => {
     const expenseId = await splitInHalf(10_000);
-    await linkToAccount('expense', expenseId, cardId);
+    await saveLink(ana, 'expense', expenseId, cardId);
     await ana.runCommand('expense.delete', { id: expenseId });
     await ana.runCommand('link.detach', { id: (await ana.pullView()).listAll('transaction')[0].id });
     expect((await pullTotals()).spending).toBe(10_000);
@@ -174,7 +161,7 @@ describe('group expenses', () => {
   test('categories of the same name merge, whatever their case', async () => {
     await ben.runCommand('category.update', { id: getGroupCategoryId('Groceries'), name: 'GROCERIES' });
     await splitInHalf(1_000, { categoryId: getGroupCategoryId('Groceries') });
-    await addCardTransaction('expense', 200, { categoryId: getOwnCategoryId('Groceries') });
+    await addCardTransaction('expense', 200, { categoryId: getOwnCategoryId(ana, 'Groceries') });
     const [{ spending }] = await pullCashFlows();
     expect(spending.categories).toMatchObject([{ category: { name: 'Groceries' }, amount: 700 }]);
   });
@@ -200,7 +187,8 @@ test('the entries of every category add up to its incrementally updated total', 
 
   async function runStep({ type, amount, date, categoryName, isDeleted }) {
     const isShared = type === 'shared';
-    const categoryId = categoryName && (isShared ? getGroupCategoryId : getOwnCategoryId)(categoryName);
+    const categoryId =
+      categoryName && (isShared ? getGroupCategoryId(categoryName) : getOwnCategoryId(ana, categoryName));
     const purpose = type === 'refund' || type === 'adjustment' ? type : 'ordinary';
     const id = isShared
       ? await splitInHalf(amount, { date, categoryId })

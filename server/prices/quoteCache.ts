@@ -49,7 +49,8 @@ export class QuoteCache {
 
     const fetchedAt = Date.now();
     const feedQuote = await fetchFeedQuote(this.context, symbol);
-    const row = { ...feedQuote, symbol, fetchedAt, previousClose: resolvePreviousClose(cached, feedQuote) };
+    const comparableQuote = cached?.currency === feedQuote.currency ? cached : undefined;
+    const row = { ...feedQuote, symbol, fetchedAt, previousClose: resolvePreviousClose(comparableQuote, feedQuote) };
     await this.context.database.insert(quotes).values(row).onConflictDoUpdate({ target: quotes.symbol, set: row });
     return row;
   }

@@ -70,7 +70,7 @@ export const investmentStrings = {
     sellAll: 'Sell all',
     cash: '{{account}} has {{amount}} in cash',
     alreadyHeld: 'This account already has {{symbol}}. This purchase is added to it.',
-    openingPosition: 'This is what you held before your recorded trades. To correct a trade, tap it in the list.',
+    openingPosition: 'Below is what you held before your recorded trades. To correct a trade, tap it in the list.',
   },
   openingPosition: 'Before these trades',
   buy: {

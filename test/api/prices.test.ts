@@ -96,6 +96,14 @@ describe('the cache', () => {
     expect((await requestPrice()).body.previousClose).toBe('12.50');
   });
 
+  test('supplies no previous close from a quote in another currency', async () => {
+    feedResponse = { body: { ...QUOTE, currency: 'GBp' } };
+    await requestPrice();
+    await expireCache();
+    feedResponse = { body: { price: '0.13', currency: 'GBP', at: '2025-01-16T09:00:00Z' } };
+    expect((await requestPrice()).body).toEqual({ symbol: 'ACME', ...feedResponse.body });
+  });
+
   test('does not serve an expired quote when the feed fails', async () => {
     await requestPrice();
     await expireCache();

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { getDefaultCategoryId } from '@/core/categories/defaults';
 import { addToDate, toLocalDate } from '@/core/dates';
+import { addTransaction, createAccount, getOwnCategoryId } from './accounts';
 import { addExpense, createGroup } from './groups';
 
 /**
@@ -9,15 +9,19 @@ import { addExpense, createGroup } from './groups';
  */
 export async function createSpendingHistory(user) {
   const date = toLocalDate(Date.now());
-  const accountId = randomUUID();
-  await user.runCommand('account.create', { id: accountId, name: 'Everyday', type: 'bank', currency: 'USD' });
-  for (const [kind, amount, categoryName, note] of [
-    ['income', 200_000, 'Salary', 'Payday'],
-    ['expense', 4_000, 'Groceries', 'Bakery'],
-  ]) {
-    const categoryId = getDefaultCategoryId({ kind: 'user', id: user.id }, categoryName);
-    await user.runCommand('transaction.create', { id: randomUUID(), accountId, kind, amount, categoryId, note, date });
-  }
+  const accountId = await createAccount(user);
+  await addTransaction(user, accountId, {
+    kind: 'income',
+    amount: 200_000,
+    categoryId: getOwnCategoryId(user, 'Salary'),
+    date,
+  });
+  await addTransaction(user, accountId, {
+    amount: 4_000,
+    categoryId: getOwnCategoryId(user, 'Groceries'),
+    note: 'Bakery',
+    date,
+  });
 
   const group = await createGroup(user, ['Ben']);
   const getCategoryId = (name) => getDefaultCategoryId({ kind: 'team', id: group.id }, name);

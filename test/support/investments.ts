@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { toUtcDate } from '@/core/dates';
 import { listValuations } from '@/core/investments/portfolio';
+import { createAccount } from './accounts';
 
 /** Returns the id of an investment account with 1,000.00 in cash. */
-export async function createBrokerage(user, fields = {}) {
-  const input = {
-    id: randomUUID(),
-    name: 'Brokerage',
-    type: 'investment',
-    currency: 'USD',
-    openingBalance: 100_000,
-    ...fields,
-  };
-  await user.runCommand('account.create', input);
-  return input.id;
+export function createBrokerage(user, fields = {}) {
+  return createAccount(user, { name: 'Brokerage', type: 'investment', openingBalance: 100_000, ...fields });
 }
 
 /** Returns the id of a holding, by default 10 ACME that cost 100.00. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { computeUnitPrice } from '@/core/investments/portfolio';
 import { isOpenPosition } from '@/core/investments/position';
 import type { TradeSide } from '@/core/investments/records';
-import { Button, Card, Inline, KeyValueRow, LinkButton, RowGroup, showOverlay } from '@/src/components/ui';
+import { Button, Card, Inline, KeyValueRow, LinkButton, RowGroup, showOverlay, Text } from '@/src/components/ui';
 import { TONES } from '@/src/constants/theme';
 import type { HoldingDetails } from '@/src/hooks/useInvestments';
 import { usePriceRefresh } from '@/src/hooks/usePrices';
@@ -25,8 +25,14 @@ export function HoldingOverview({ details }: { details: HoldingDetails }): React
   return (
     <>
       <Card>
-        <ValueSummary label={t(isOpen ? 'value' : 'soldOut')} figures={valuation} />
-        {isOpen && <PriceMarks valuation={valuation} />}
+        {isOpen ? (
+          <>
+            <ValueSummary label={t('value')} figures={valuation} />
+            <PriceMarks valuation={valuation} />
+          </>
+        ) : (
+          <Text variant="heading">{t('soldOut')}</Text>
+        )}
         <Inline gap="sm">
           <Button grows label={t('buy.action')} onPress={() => openTradeSheet('buy')} />
           {isOpen && <Button grows variant="outline" label={t('sell.action')} onPress={() => openTradeSheet('sell')} />}
