@@ -71,7 +71,7 @@ describe('the portfolio', () => {
   test('says why a quote in another currency is not used', async () => {
     getQuote.mockReturnValue(buildQuote('12.50', { currency: 'EUR' }));
     await openPortfolio();
-    expect(await findRow('Price unavailable')).toHaveTextContent(
+    expect(await findRow(/quoted in EUR/)).toHaveTextContent(
       /\$100\.00.*Price unavailable.*quoted in EUR, and this account is in USD/
     );
   });
@@ -79,7 +79,7 @@ describe('the portfolio', () => {
   test("shows the server's reason for a missing price", async () => {
     getQuote.mockRejectedValue(new Refusal(404, 'The price source does not know this symbol.'));
     await openPortfolio();
-    expect(await findRow('Price unavailable')).toHaveTextContent(/Price unavailable.*does not know this symbol/);
+    expect(await findRow(/does not know/)).toHaveTextContent(/Price unavailable.*does not know this symbol/);
   });
 
   test('marks a price older than 24 hours as stale', async () => {
