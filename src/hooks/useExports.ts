@@ -8,11 +8,12 @@ import { useUserRuntime } from './useRuntime';
 import { getTeamDetails } from './useTeam';
 import { hideToast, showErrorToast, showToast } from './useToast';
 
-// Each hook returns a function that never rejects: a failure is shown as a toast.
+// No export rejects: a failure is shown as a toast.
 
 const DATA_EXPORT_TIMEOUT_MS = 120_000;
 
-function shareCsv(name: string, content: string): Promise<void> {
+/** Shares `content` as a file called `name` and today's date. */
+export function shareCsv(name: string, content: string): Promise<void> {
   return shareFile({ fileName: `${name} ${getToday()}.csv`, mime: CSV_MIME_TYPE, content }).catch(showErrorToast);
 }
 

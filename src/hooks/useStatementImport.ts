@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { Account } from '@/core/accounts/records';
 import type { StatementPreview, StatementRow } from '@/core/imports/statement/protocol';
 import { applyDecisions, type DecisionOverrides, type StatementPlan } from '@/core/imports/statement/plan';
-import { reviewStatement } from '@/core/imports/statement/review';
+import { REVIEW_RECORD_TYPES, reviewStatement } from '@/core/imports/statement/review';
 import type { SkippedLine } from '@/core/imports/table';
 import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
 import { useFilePreview, useImportHistory, type FilePreview } from './useImports';
@@ -22,7 +22,7 @@ export function useStatementPlan(
   preview: StatementPreview,
   overrides: DecisionOverrides
 ): StatementPlan {
-  const view = useRecordView('account', 'transaction', 'category');
+  const view = useRecordView(...REVIEW_RECORD_TYPES);
   const review = useMemo(() => {
     const datedRows = preview.rows.filter((row): row is StatementRow => row.date !== null);
     return reviewStatement(view, account, datedRows);

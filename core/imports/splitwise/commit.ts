@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { logActivity } from '@/core/activity/logActivity';
 import { computeGreedyPlan } from '@/core/balances/plan';
@@ -90,22 +91,29 @@ async function saveExpenseRow(state: ImportState, row: SplitwiseRow, categoryId:
   }
 }
 
+/** Splitwise describes a payment as "Ben S. paid Ana K.". A note must not repeat names that data deletion removes. */
+function isGeneratedDescription(description: string, nets: readonly number[], people: readonly string[]): boolean {
+  return people.every((name, index) => nets[index] === 0 || description.includes(name.split(' ')[0] ?? name));
+}
+
 /** The senders of a payment have positive nets. A row with several senders or receivers becomes several payments. */
 async function savePaymentRow(state: ImportState, { nets, currency, date, description }: SplitwiseRow): Promise<void> {
   const { context, input, access, memberIds, savedBalances } = state;
+  const customDescription = isGeneratedDescription(description, nets, input.people) ? '' : description;
   const debts = new Map(toMemberAmounts(state, nets).map(({ memberId, amount }) => [memberId, -amount]));
   for (const line of computeGreedyPlan(memberIds, debts)) {
     const conversion = resolveConversion(state, line.amount, currency);
     const amount = convertToGroupCurrency(conversion, access.team.currency) ?? line.amount;
     // A payment has no currency of its own, so its note keeps the original amount.
-    const suffix = currency === access.team.currency ? '' : ` (${currency} ${toDecimalString(line.amount, currency)})`;
+    const originalAmount =
+      currency === access.team.currency ? '' : `${currency} ${toDecimalString(line.amount, currency)}`;
     appendRecord(context, 'settlement', {
       ...line,
       id: context.createId(),
       teamId: access.team.id,
       amount,
       date,
-      note: `${truncateText(description, LIMITS.noteLength - suffix.length)}${suffix}`.trim(),
+      note: truncateText(compact([originalAmount, customDescription]).join(' · '), LIMITS.noteLength),
       status: 'confirmed',
       expenseId: null,
       sequence: await issueSequence(context, access.team.id, 'confirmation'),

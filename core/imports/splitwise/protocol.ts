@@ -84,3 +84,5 @@ export const splitwiseCommitSchema = z
     'The balances must cover the currencies and people of the rows'
   );
 export type SplitwiseCommit = z.infer<typeof splitwiseCommitSchema>;
+/** The part of a commit that the user enters. */
+export type SplitwiseChoices = Pick<SplitwiseCommit, 'group' | 'rates' | 'ownIndex'>;

@@ -3,8 +3,10 @@ import { logActivity } from '@/core/activity/logActivity';
 import { deleteAttachments } from '@/core/attachments/commands';
 import type { CommandContext } from '@/core/commands/context';
 import { deleteRecord, updateRecord } from '@/core/commands/write';
+import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { listScopeRecords, type TypedRecord } from '@/core/records/scopeRecords';
-import { requireGroupAccess, type TeamAccess } from '@/core/teams/access';
+import { isCurrentMember, requireGroupAccess, type TeamAccess } from '@/core/teams/access';
+import { getTeamTarget } from '@/core/teams/notificationTarget';
 import { issueSequence } from '@/core/teams/sequence';
 import type { UndoResult } from '../importRecord';
 import type { FileImport } from '../records';
@@ -78,5 +80,7 @@ export async function undoSplitwiseImport(
 
   await issueSequence(context, teamId, 'moneyChange');
   logActivity(context, 'team', access.team, 'importUndone', { after: { importId: fileImport.id } });
+  const userIds = access.members.filter(isCurrentMember).map(({ userId }) => userId);
+  await notifyUsers(context, userIds, { type: 'importUndone', ...getTeamTarget(access.team) });
   return { keptCount };
 }

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { Balances } from '@/core/balances/balances';
 import { getImportedMemberId } from './group';
-import type { SplitwiseCommit, SplitwisePreview } from './protocol';
+import type { SplitwiseChoices, SplitwisePreview } from './protocol';
 import { convertClosingBalances } from './rounding';
 
 /** `absent` means that the file has no totals to compare with. */
@@ -15,17 +15,16 @@ interface Verification {
 
 /** Compares the sums of the rows that were read with the file's "Total balance" rows. */
 export function compareWithFileTotals({ people, balances, fileTotals }: SplitwisePreview): Outcome {
-  const currencies = Object.keys(fileTotals);
-  if (currencies.length === 0) return 'absent';
+  if (Object.keys(fileTotals).length === 0) return 'absent';
   const isEqualIn = (currency: string): boolean =>
-    people.every((name) => (balances[currency]?.[name] ?? 0) === fileTotals[currency]?.[name]);
-  return currencies.every(isEqualIn) ? 'equal' : 'different';
+    people.every((name) => (balances[currency]?.[name] ?? 0) === (fileTotals[currency]?.[name] ?? 0));
+  return Object.keys({ ...balances, ...fileTotals }).every(isEqualIn) ? 'equal' : 'different';
 }
 
 /** Compares `groupBalances`, which the saved records give, with the file's totals at the chosen rates. */
 export function verifyImportedBalances(
   preview: SplitwisePreview,
-  choices: Pick<SplitwiseCommit, 'group' | 'rates' | 'ownIndex'>,
+  choices: SplitwiseChoices,
   teamId: string,
   groupBalances: Balances
 ): Verification {

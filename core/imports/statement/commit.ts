@@ -10,6 +10,7 @@ import type { FileImport, ImportEdit } from '../records';
 import { addImportKeys } from './importKeys';
 import { canBeMatched, canBePaired, canTransferBetween } from './matching';
 import type { StatementCommit } from './protocol';
+import { loadSharedEntries, toLinkFields, type SharedEntry } from './sharedEntries';
 
 type KeyedRow = StatementCommit['rows'][number] & { importKey: string };
 
@@ -20,8 +21,9 @@ interface ImportState {
   account: Account;
   categoryIds: Set<string>;
   transferAccountIds: Set<string>;
-  /** The transactions that rows name. One is removed when a row takes it. */
+  /** The records that rows name. One is removed when a row takes it. */
   unclaimedTransactions: Map<string, Transaction>;
+  unclaimedSharedEntries: Map<string, SharedEntry>;
 }
 
 const getTransferKind = (signedAmount: number): TransactionKind => (signedAmount > 0 ? 'transfer_in' : 'transfer_out');
@@ -38,6 +40,7 @@ async function loadImportState(
     'transaction',
     rows.flatMap(({ decision }) => ('transactionId' in decision ? decision.transactionId : []))
   );
+  const targetIds = rows.flatMap(({ decision }) => (decision.action === 'link' ? decision.targetId : []));
   return {
     context,
     importId,
@@ -45,21 +48,22 @@ async function loadImportState(
     categoryIds: new Set(categories.map(({ id }) => id)),
     transferAccountIds: new Set(accounts.filter((other) => canTransferBetween(account, other)).map(({ id }) => id)),
     unclaimedTransactions: new Map(transactions.map((transaction) => [transaction.id, transaction])),
+    unclaimedSharedEntries: await loadSharedEntries(context, account, targetIds),
   };
 }
 
-function claimTransaction(
-  { unclaimedTransactions }: ImportState,
+function claimEntry<Entry>(
+  unclaimed: Map<string, Entry>,
   row: KeyedRow,
   id: string,
-  fitsRow: (transaction: Transaction) => boolean
-): Transaction {
-  const transaction = unclaimedTransactions.get(id);
-  if (!transaction || !fitsRow(transaction)) {
+  fitsRow: (entry: Entry) => boolean
+): Entry {
+  const entry = unclaimed.get(id);
+  if (!entry || !fitsRow(entry)) {
     throw new Refusal(409, `The entry matched to line ${row.line} has changed. Check that row and try again.`);
   }
-  unclaimedTransactions.delete(id);
-  return transaction;
+  unclaimed.delete(id);
+  return entry;
 }
 
 function appendImportEdit(
@@ -108,8 +112,8 @@ function saveEntry(state: ImportState, row: KeyedRow, purpose: 'ordinary' | 'ref
 
 /** The matched transaction keeps everything that the user typed. */
 function saveMatch(state: ImportState, row: KeyedRow, transactionId: string): void {
-  const match = claimTransaction(
-    state,
+  const match = claimEntry(
+    state.unclaimedTransactions,
     row,
     transactionId,
     (entry) => entry.accountId === state.account.id && getSignedAmount(entry) === row.amount && canBeMatched(entry)
@@ -118,9 +122,14 @@ function saveMatch(state: ImportState, row: KeyedRow, transactionId: string): vo
   updateRecord(state.context, 'transaction', match, { importKey: row.importKey });
 }
 
+function saveLink(state: ImportState, row: KeyedRow, targetId: string): void {
+  const entry = claimEntry(state.unclaimedSharedEntries, row, targetId, ({ amount }) => amount === row.amount);
+  appendTransaction(state, row, { id: state.context.createId(), ...toLinkFields(entry, state.account) });
+}
+
 function savePair(state: ImportState, row: KeyedRow, transactionId: string): void {
-  const opposite = claimTransaction(
-    state,
+  const opposite = claimEntry(
+    state.unclaimedTransactions,
     row,
     transactionId,
     (entry) =>
@@ -164,6 +173,8 @@ function saveRow(state: ImportState, row: KeyedRow): void {
       return saveEntry(state, row, 'refund', decision.categoryId);
     case 'match':
       return saveMatch(state, row, decision.transactionId);
+    case 'link':
+      return saveLink(state, row, decision.targetId);
     case 'pair':
       return savePair(state, row, decision.transactionId);
     case 'transfer':

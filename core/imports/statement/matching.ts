@@ -1,10 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import type { Account, Transaction } from '@/core/accounts/records';
-import { getSignedAmount } from '@/core/accounts/transactions';
 import { DAY_MS } from '@/core/dates';
 
 /** A bank books a purchase or a transfer up to this many days after it happened. */
-export const MAX_MATCH_DISTANCE_DAYS = 5;
+const MAX_MATCH_DISTANCE_DAYS = 5;
 
 interface DatedAmount {
   date: string;
@@ -29,23 +28,27 @@ export function canTransferBetween(account: Account, other: Account): boolean {
 const toDayNumber = (date: string): number => Date.parse(date) / DAY_MS;
 
 /**
- * Assigns to each row at most one of `candidates` whose signed amount is `sign` times the row's, nearest dates first.
- * No candidate is assigned twice.
+ * Assigns to each row at most one of `candidates` for which `getRowAmount` gives the row's amount, nearest dates
+ * first. No candidate is assigned twice.
  */
-export function assignNearest<Row extends DatedAmount>(
+export function assignNearest<Row extends DatedAmount, Candidate extends { date: string }>(
   rows: readonly Row[],
-  candidates: readonly Transaction[],
-  { sign, maxDistanceDays }: { sign: 1 | -1; maxDistanceDays: number }
-): Map<Row, Transaction> {
-  const amounts = new Set(candidates.map((candidate) => sign * getSignedAmount(candidate)));
-  const openRows = rows.filter(({ amount }) => amounts.has(amount)).map((row) => ({ row, day: toDayNumber(row.date) }));
-  const rowAmounts = new Set(openRows.map(({ row }) => row.amount));
+  candidates: readonly Candidate[],
+  getRowAmount: (candidate: Candidate) => number,
+  maxDistanceDays = MAX_MATCH_DISTANCE_DAYS
+): Map<Row, Candidate> {
+  const rowAmounts = new Set(rows.map(({ amount }) => amount));
+  const openCandidates = candidates.filter((candidate) => rowAmounts.has(getRowAmount(candidate)));
   const candidatesByKey = groupBy(
-    candidates.filter((candidate) => rowAmounts.has(sign * getSignedAmount(candidate))),
-    (candidate) => `${sign * getSignedAmount(candidate)}:${toDayNumber(candidate.date)}`
+    openCandidates,
+    (candidate) => `${getRowAmount(candidate)}:${toDayNumber(candidate.date)}`
   );
+  const candidateAmounts = new Set(openCandidates.map(getRowAmount));
+  const openRows = rows
+    .filter(({ amount }) => candidateAmounts.has(amount))
+    .map((row) => ({ row, day: toDayNumber(row.date) }));
 
-  const assignments = new Map<Row, Transaction>();
+  const assignments = new Map<Row, Candidate>();
   for (let distance = 0; distance <= maxDistanceDays; distance++) {
     for (const { row, day } of openRows) {
       if (assignments.has(row)) continue;

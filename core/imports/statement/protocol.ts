@@ -72,6 +72,8 @@ const rowDecisionSchema = z.discriminatedUnion('action', [
   z.strictObject({ action: z.literal('refund'), categoryId: idSchema.nullable() }),
   /** The row is the account's existing transaction `transactionId`. */
   z.strictObject({ action: z.literal('match'), transactionId: idSchema }),
+  /** Saves a transaction that is linked to the group expense or payment `targetId`. */
+  z.strictObject({ action: z.literal('link'), targetId: idSchema }),
   /** Saves a transfer whose other leg is the existing transaction `transactionId` of another account. */
   z.strictObject({ action: z.literal('pair'), transactionId: idSchema }),
   /** Saves a transfer and creates its other leg in `accountId`. If that is null, the transfer has one leg. */

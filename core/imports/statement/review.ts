@@ -2,22 +2,31 @@ import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import type { Account, Transaction } from '@/core/accounts/records';
-import { getEntryType, userTransactionsByDate, type EntryType } from '@/core/accounts/transactions';
+import { getEntryType, getSignedAmount, userTransactionsByDate, type EntryType } from '@/core/accounts/transactions';
+import type { LinkTarget } from '@/core/links/payments';
+import { LINK_RECORD_TYPES } from '@/core/links/reviews';
 import type { RecordView } from '@/core/records/memoryDatabase';
 import { addImportKeys } from './importKeys';
-import { assignNearest, canBeMatched, canBePaired, canTransferBetween, MAX_MATCH_DISTANCE_DAYS } from './matching';
+import { assignNearest, canBeMatched, canBePaired, canTransferBetween } from './matching';
 import type { RowDecision, StatementRow } from './protocol';
-import { isCardPaymentDescription, isRefundDescription, toWords } from './vocabulary';
+import { listSharedEntries } from './sharedEntries';
+import { isCardPaymentDescription, isRefundDescription, toMerchantKey, toWords } from './vocabulary';
 
-type ReviewView = RecordView<'account' | 'transaction' | 'category'>;
+export const REVIEW_RECORD_TYPES = [...LINK_RECORD_TYPES, 'category'] as const;
+type ReviewView = RecordView<(typeof REVIEW_RECORD_TYPES)[number]>;
 
-interface RowEvidence extends StatementRow {
-  /** The row's import key. */
-  id: string;
+interface Counterparts {
   /** A transaction of this account that looks like the same event. */
   match: Transaction | undefined;
   /** A transaction of another account that looks like the other leg of a transfer. */
   opposite: Transaction | undefined;
+  /** A group expense or payment that looks like the same event and is in none of the user's accounts. */
+  linkTarget: LinkTarget | undefined;
+}
+
+interface RowEvidence extends StatementRow, Counterparts {
+  /** The row's import key. */
+  id: string;
   /** The category that this description had last time, for each action that takes one. */
   categoryIds: Record<'add' | 'refund', string | null>;
 }
@@ -32,19 +41,12 @@ export interface StatementReview {
   importedRows: StatementRow[];
 }
 
-/** Returns the whole description, then its words without digits: banks add dates and reference numbers. */
-function listDescriptionKeys(description: string): string[] {
-  const words = toWords(description);
-  const wordsWithoutDigits = words.split(' ').filter((word) => !/\d/.test(word));
-  return [words, wordsWithoutDigits.join(' ')].filter(Boolean);
-}
-
 /** Returns a function that finds the category of the latest entry of a type with the same description. */
 function createCategoryFinder(
   view: ReviewView,
   userId: string
 ): (type: EntryType, description: string) => string | null {
-  const listKeys = memoize(listDescriptionKeys);
+  const listKeys = memoize((description: string) => [toWords(description), toMerchantKey(description)].filter(Boolean));
   const categoryIds = new Map<string, string>();
   for (const transaction of view.project(userTransactionsByDate, userId)) {
     const category = view.get('category', transaction.categoryId);
@@ -84,39 +86,52 @@ function isLikelyTransfer(view: ReviewView, account: Account, row: RowEvidence, 
 }
 
 function proposeDecision(view: ReviewView, account: Account, row: RowEvidence): RowDecision {
-  const { match, opposite } = row;
+  const { match, linkTarget, opposite } = row;
   if (match) return { action: 'match', transactionId: match.id };
+  if (linkTarget) return { action: 'link', targetId: linkTarget.id };
   if (opposite && isLikelyTransfer(view, account, row, opposite)) return { action: 'pair', transactionId: opposite.id };
   return classifyRow(account, row);
 }
 
-/** Compares a statement with the user's transactions, and proposes what to do with each row that is new. */
-export function reviewStatement(view: ReviewView, account: Account, rows: readonly StatementRow[]): StatementReview {
-  const keyedRows = addImportKeys(rows);
-  const transactions = view.list('transaction', 'accountId', account.id);
-  const savedKeys = new Set(transactions.map(({ importKey }) => importKey));
-  const fileKeys = new Set(keyedRows.map(({ importKey }) => importKey));
-  const [importedRows, newRows] = partition(keyedRows, ({ importKey }) => savedKeys.has(importKey));
+/** Finds at most one counterpart for each of `rows`. `fileKeys` are the import keys of the whole file. */
+function createCounterpartFinder(
+  view: ReviewView,
+  account: Account,
+  rows: readonly StatementRow[],
+  fileKeys: Set<string>
+): (row: StatementRow) => Counterparts {
+  const matchable = view.list('transaction', 'accountId', account.id).filter(canBeMatched);
+  const typed = matchable.filter(({ importKey }) => importKey === null);
+  const fromOtherFiles = matchable.filter(({ importKey }) => importKey !== null && !fileKeys.has(importKey));
+  const shared = listSharedEntries(view, account, new Set(rows.map(({ amount }) => amount)));
+  const pairable = view
+    .list('account', 'userId', account.userId)
+    .filter((other) => canTransferBetween(account, other))
+    .flatMap(({ id }) => view.list('transaction', 'accountId', id).filter(canBePaired));
 
   // A row of an earlier import whose description the bank has since changed keeps its date.
-  const renamedMatches = assignNearest(
-    newRows,
-    transactions.filter((entry) => entry.importKey !== null && !fileKeys.has(entry.importKey) && canBeMatched(entry)),
-    { sign: 1, maxDistanceDays: 0 }
-  );
-  const typedMatches = assignNearest(
-    newRows.filter((row) => !renamedMatches.has(row)),
-    transactions.filter((entry) => entry.importKey === null && canBeMatched(entry)),
-    { sign: 1, maxDistanceDays: MAX_MATCH_DISTANCE_DAYS }
-  );
-  const opposites = assignNearest(
-    newRows.filter((row) => !renamedMatches.has(row) && !typedMatches.has(row)),
-    view
-      .list('account', 'userId', account.userId)
-      .filter((other) => canTransferBetween(account, other))
-      .flatMap(({ id }) => view.list('transaction', 'accountId', id).filter(canBePaired)),
-    { sign: -1, maxDistanceDays: MAX_MATCH_DISTANCE_DAYS }
-  );
+  const renamedMatches = assignNearest(rows, fromOtherFiles, getSignedAmount, 0);
+  let openRows = rows.filter((row) => !renamedMatches.has(row));
+  const typedMatches = assignNearest(openRows, typed, getSignedAmount);
+  openRows = openRows.filter((row) => !typedMatches.has(row));
+  const sharedEntries = assignNearest(openRows, shared, ({ amount }) => amount);
+  openRows = openRows.filter((row) => !sharedEntries.has(row));
+  const opposites = assignNearest(openRows, pairable, (transaction) => -getSignedAmount(transaction));
+
+  return (row) => ({
+    match: renamedMatches.get(row) ?? typedMatches.get(row),
+    linkTarget: sharedEntries.get(row)?.target,
+    opposite: opposites.get(row),
+  });
+}
+
+/** Compares a statement with the user's records, and proposes what to do with each row that is new. */
+export function reviewStatement(view: ReviewView, account: Account, rows: readonly StatementRow[]): StatementReview {
+  const keyedRows = addImportKeys(rows);
+  const savedKeys = new Set(view.list('transaction', 'accountId', account.id).map(({ importKey }) => importKey));
+  const fileKeys = new Set(keyedRows.map(({ importKey }) => importKey));
+  const [importedRows, newRows] = partition(keyedRows, ({ importKey }) => savedKeys.has(importKey));
+  const findCounterparts = createCounterpartFinder(view, account, newRows, fileKeys);
   const findCategoryId = createCategoryFinder(view, account.userId);
 
   const reviewedRows = newRows.map((row): ReviewedRow => {
@@ -127,8 +142,7 @@ export function reviewStatement(view: ReviewView, account: Account, rows: readon
       date,
       amount,
       description,
-      match: renamedMatches.get(row) ?? typedMatches.get(row),
-      opposite: opposites.get(row),
+      ...findCounterparts(row),
       categoryIds: {
         add: findCategoryId(amount > 0 ? 'income' : 'expense', description),
         refund: findCategoryId('refund', description) ?? findCategoryId('expense', description),

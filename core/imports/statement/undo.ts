@@ -7,9 +7,9 @@ import { deleteRecord, updateRecord } from '@/core/commands/write';
 import type { UndoResult } from '../importRecord';
 import type { FileImport, ImportEdit } from '../records';
 
-/** Editing a transfer stamps both legs, so one leg tells for both. */
-function isChangedByUser({ stamps, linkedId }: Transaction): boolean {
-  return Object.keys(stamps).length > 0 || linkedId !== null;
+/** Editing a transfer stamps both legs, so one leg tells for both. Linking to a group stamps nothing. */
+function isChangedByUser({ stamps, linkedId, version }: Transaction): boolean {
+  return Object.keys(stamps).length > 0 || (linkedId !== null && version > 1);
 }
 
 function indexEdits(edits: readonly ImportEdit[], action: ImportEdit['action']): Map<string, ImportEdit> {

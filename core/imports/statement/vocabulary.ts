@@ -47,6 +47,12 @@ export function toWords(text: string): string {
     .trim();
 }
 
+/** The words of a description that have no digits, because banks add dates and reference numbers. */
+export function toMerchantKey(description: string): string {
+  const words = toWords(description).split(' ');
+  return words.filter((word) => !/\d/.test(word)).join(' ');
+}
+
 export function isHeadingOf(kind: HeadingKind, heading: string): boolean {
   return HEADING_PATTERNS[kind].test(toWords(heading));
 }

@@ -1,26 +1,29 @@
 import countBy from 'lodash/countBy';
-import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toLocalDate } from '@/core/dates';
 import type { FileImport } from '@/core/imports/records';
 import { suggestGroupName } from '@/core/imports/splitwise/group';
-import { splitwiseGroupSchema, type SplitwisePreview } from '@/core/imports/splitwise/protocol';
+import { splitwiseGroupSchema, type SplitwiseChoices, type SplitwisePreview } from '@/core/imports/splitwise/protocol';
 import { compareWithFileTotals } from '@/core/imports/splitwise/verification';
+import { convertAmount, toMinorUnits } from '@/core/money';
 import { FormNumberField, FormSegmentedField, FormSelectField, FormTextField } from '@/src/components/form';
 import { Avatar, Button, Card, ListRow, Notice, RowGroup, ScreenScroll } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import type { CommitStage, ImportDraft } from '@/src/hooks/useImports';
 import { useFormSubmission, useSchemaForm } from '@/src/hooks/useSchemaForm';
-import { formatDate, joinDetails } from '@/src/utils/format';
-import { splitwiseFormSchema, type SplitwiseChoices } from '@/src/validation/imports';
+import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { createSplitwiseFormSchema, getRateKey, type SplitwiseFormValues } from '@/src/validation/imports';
+import { checkDecimalText } from '@/src/validation/numbers';
 import { describePeriod } from '../describePeriod';
 import { ImportProgress } from '../ImportProgress';
 import { SkippedLinesRow } from '../SkippedLines';
 import { useLeaveConfirmation } from '../useLeaveConfirmation';
 import { ClosingBalances, describeContents } from './SplitwiseSummary';
+
+const EXAMPLE_MAJOR_UNITS = '100';
 
 function DuplicateNotice({ duplicate: { createdAt, groupId } }: { duplicate: FileImport }): ReactNode {
   const { t } = useTranslation('imports');
@@ -32,6 +35,34 @@ function DuplicateNotice({ duplicate: { createdAt, groupId } }: { duplicate: Fil
       action={
         groupId ? { label: t('splitwise.open'), onPress: () => openScreen('Group', { teamId: groupId }) } : undefined
       }
+    />
+  );
+}
+
+interface RateFieldProps {
+  control: Control<SplitwiseFormValues, unknown, SplitwiseChoices>;
+  currency: string;
+  groupCurrency: string;
+}
+
+function RateField({ control, currency, groupCurrency }: RateFieldProps): ReactNode {
+  const { t } = useTranslation('imports');
+  const name = `rates.${getRateKey(currency, groupCurrency)}` as const;
+  const { value: rate, message } = checkDecimalText(useWatch({ control, name }));
+  const amount = toMinorUnits(EXAMPLE_MAJOR_UNITS, currency);
+  const hint = message
+    ? t('splitwise.rateHint', { currency })
+    : t('splitwise.rateExample', {
+        amount: formatMoney(amount, currency),
+        convertedAmount: formatMoney(convertAmount(amount, currency, groupCurrency, rate), groupCurrency),
+      });
+  return (
+    <FormNumberField
+      control={control}
+      name={name}
+      label={t('splitwise.rate', { currency })}
+      hint={hint}
+      unit={groupCurrency}
     />
   );
 }
@@ -52,18 +83,18 @@ interface SplitwiseFormProps {
 
 export function SplitwiseForm({ draft: { file, preview }, duplicate, stage, onSubmit }: SplitwiseFormProps): ReactNode {
   const { t } = useTranslation(['imports', 'groups', 'common']);
-  const { people, rows, balances, skipped } = preview;
+  const { people, rows, skipped } = preview;
   const currencies = listCurrencies(preview);
-  const form = useSchemaForm(splitwiseFormSchema, {
+  const form = useSchemaForm(createSplitwiseFormSchema(currencies), {
     name: suggestGroupName(file.fileName),
     kind: 'friends',
     currency: currencies[0],
     ownIndex: null,
-    rates: mapValues(balances, () => ''),
+    rates: Object.fromEntries(currencies.flatMap((from) => currencies.map((to) => [getRateKey(from, to), '']))),
   });
   const { control } = form;
   const groupCurrency = useWatch({ control, name: 'currency' });
-  const { submitForm, errorMessage } = useFormSubmission(form, onSubmit, ['ownIndex']);
+  const { submitForm, errorMessage } = useFormSubmission(form, onSubmit);
   useLeaveConfirmation(useFormState({ control }).isDirty && !stage);
   if (stage) return <ImportProgress stage={stage} />;
 
@@ -81,7 +112,6 @@ export function SplitwiseForm({ draft: { file, preview }, duplicate, stage, onSu
       {compareWithFileTotals(preview) === 'different' && (
         <Notice tone="warning" message={t('splitwise.totals.different')} />
       )}
-      <ClosingBalances preview={preview} />
       <Card>
         <FormSelectField
           control={control}
@@ -111,18 +141,17 @@ export function SplitwiseForm({ draft: { file, preview }, duplicate, stage, onSu
         {currencies
           .filter((currency) => currency !== groupCurrency)
           .map((currency) => (
-            <FormNumberField
-              key={currency}
+            <RateField
+              key={getRateKey(currency, groupCurrency)}
               control={control}
-              name={`rates.${currency}`}
-              label={t('splitwise.rate', { currency })}
-              hint={t('splitwise.rateHint', { currency })}
-              unit={groupCurrency}
+              currency={currency}
+              groupCurrency={groupCurrency}
             />
           ))}
       </Card>
       {errorMessage !== undefined && <Notice tone="negative" message={errorMessage} />}
       <Button label={t('splitwise.submit')} onPress={submitForm} />
+      <ClosingBalances preview={preview} />
     </ScreenScroll>
   );
 }

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findDuplicateImport } from '@/core/imports/importRecord';
-import type { SplitwiseCommit, SplitwisePreview } from '@/core/imports/splitwise/protocol';
+import type { SplitwiseChoices, SplitwiseCommit, SplitwisePreview } from '@/core/imports/splitwise/protocol';
 import { confirmAction } from '@/src/components/ui';
 import { useImportCommit, useImportHistory, type ImportDraft } from '@/src/hooks/useImports';
-import type { SplitwiseChoices } from '@/src/validation/imports';
 import { SplitwiseForm } from './SplitwiseForm';
 import { SplitwiseResult } from './SplitwiseResult';
 

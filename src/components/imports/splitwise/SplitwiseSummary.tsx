@@ -12,7 +12,7 @@ export function describeContents({ people, rows }: SplitwisePreview): string {
   return joinDetails(
     translate('imports:splitwise.peopleCount', { count: people.length }),
     translate('imports:splitwise.expenseCount', { count: rows.length - paymentCount }),
-    translate('imports:splitwise.paymentCount', { count: paymentCount })
+    paymentCount > 0 && translate('imports:splitwise.paymentCount', { count: paymentCount })
   );
 }
 

@@ -29,7 +29,7 @@ export function PlannedRowItem({ row, account, onChange }: PlannedRowItemProps):
   function renderFooter(): ReactNode {
     if ('categoryId' in decision && row.opposite)
       return <Badge tone="warning" label={t('decisions.possibleTransfer')} />;
-    if (!('transactionId' in decision)) return null;
+    if (!('transactionId' in decision || 'targetId' in decision)) return null;
     return (
       <Text variant="captionStrong" color="positive" numberOfLines={2}>
         {description}

@@ -6,7 +6,17 @@ import type { Account } from '@/core/accounts/records';
 import { listPossibleDecisions, type PlannedRow } from '@/core/imports/statement/plan';
 import type { RowDecision } from '@/core/imports/statement/protocol';
 import { toCategoryOptions } from '@/src/components/categories/categoryAppearance';
-import { Button, LeadAmount, pickOption, SelectField, Sheet, Stack, Text, useOverlay } from '@/src/components/ui';
+import {
+  Button,
+  LeadAmount,
+  Notice,
+  pickOption,
+  SelectField,
+  Sheet,
+  Stack,
+  Text,
+  useOverlay,
+} from '@/src/components/ui';
 import { useAccounts } from '@/src/hooks/useAccounts';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
@@ -27,6 +37,8 @@ export function RowDecisionSheet({ row, account, onChange }: RowDecisionSheetPro
   const categories = useCategoryList(null, decision.action === 'add' && row.amount > 0 ? 'income' : 'expense');
   const categoryOptions = toCategoryOptions(categories.filter(({ archived }) => !archived));
   const { label, description } = describeDecision(decision, row, account, accounts);
+
+  const pairing: RowDecision | undefined = row.opposite && { action: 'pair', transactionId: row.opposite.id };
 
   function changeDecision(changed: RowDecision): void {
     setDecision(changed);
@@ -64,6 +76,16 @@ export function RowDecisionSheet({ row, account, onChange }: RowDecisionSheetPro
         </LeadAmount>
         <Text color="muted">{joinDetails(formatDate(row.date), row.description)}</Text>
       </Stack>
+      {pairing && 'categoryId' in decision && (
+        <Notice
+          tone="warning"
+          message={t('decisions.pairingOffer', {
+            description: '',
+            ...describeDecision(pairing, row, account, accounts),
+          })}
+          action={{ label: t('decisions.acceptOffer'), onPress: () => changeDecision(pairing) }}
+        />
+      )}
       <SelectField label={t('decisions.saveAs')} valueLabel={label} hint={description} onPress={pickDecision} />
       {'categoryId' in decision && (
         <SelectField

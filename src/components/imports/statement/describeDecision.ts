@@ -1,7 +1,8 @@
 import { t } from 'i18next';
-import type { Account, Transaction } from '@/core/accounts/records';
+import type { Account } from '@/core/accounts/records';
 import type { RowDecision } from '@/core/imports/statement/protocol';
 import type { ReviewedRow } from '@/core/imports/statement/review';
+import { isExpense } from '@/core/links/payments';
 import { ENTRY_APPEARANCES } from '@/src/components/accounts/useTransactionDescription';
 import type { IconName } from '@/src/components/ui';
 import type { Tone } from '@/src/constants/theme';
@@ -14,9 +15,9 @@ interface DecisionDescription {
   description?: string;
 }
 
-function describeExistingEntry(transaction: Transaction | undefined): string | undefined {
-  if (!transaction) return undefined;
-  const values = { note: transaction.note, date: formatDate(transaction.date) };
+function describeExistingEntry(entry: { note: string; date: string } | undefined): string | undefined {
+  if (!entry) return undefined;
+  const values = { note: entry.note, date: formatDate(entry.date) };
   return t(values.note ? 'imports:decisions.existingEntry' : 'imports:decisions.existingEntryWithoutNote', values);
 }
 
@@ -45,6 +46,14 @@ export function describeDecision(
     case 'match': {
       const description = describeExistingEntry(row.match);
       return { icon: 'link-outline', tone: 'positive', label: t('imports:decisions.match'), description };
+    }
+    case 'link': {
+      const isPayment = row.linkTarget !== undefined && !isExpense(row.linkTarget);
+      return {
+        ...ENTRY_APPEARANCES[isPayment ? 'settlement' : 'shared_expense'],
+        label: t(isPayment ? 'imports:decisions.groupPayment' : 'imports:decisions.sharedBill'),
+        description: describeExistingEntry(row.linkTarget),
+      };
     }
     case 'pair':
       return describeTransfer(getAccountName(row.opposite?.accountId), describeExistingEntry(row.opposite));
