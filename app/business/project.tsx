@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OPEN_TASK_STATUSES } from '@/core/business/openTasks';
 import { getProjectBoardId } from '@/core/tasks/boards';
+import { UNFINISHED_STATUSES } from '@/core/tasks/status';
 import { BudgetSummary } from '@/src/components/business/BudgetSummary';
 import { APPROVALS_ICON, REPORTS_ICON } from '@/src/components/business/businessAppearance';
 import { AddBusinessExpenseButton, BusinessExpenseList } from '@/src/components/business/BusinessExpenseList';
@@ -48,7 +48,7 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactNode {
               <ListRow
                 icon="albums-outline"
                 title={t('projects.board')}
-                subtitle={t('tasks:boards.openCount', { count: countTasks(project, OPEN_TASK_STATUSES) })}
+                subtitle={t('tasks:boards.openCount', { count: countTasks(project, UNFINISHED_STATUSES) })}
                 hasChevron
                 onPress={() => openScreen('Board', { boardId: getProjectBoardId(projectId) })}
               />

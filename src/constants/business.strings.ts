@@ -101,7 +101,7 @@ export const businessStrings = {
   },
   tasks: {
     open: 'Open tasks',
-    byStatus: 'Open tasks by status',
+    byStatus: 'Tasks by status',
     chooseBoard: 'Open a board',
     count_one: '{{count}} task',
     count_other: '{{count}} tasks',

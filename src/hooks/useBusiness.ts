@@ -1,9 +1,11 @@
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import { useMemo } from 'react';
 import { getSpending, type Spending } from '@/core/business/budgets';
 import { listBusinessExpenses } from '@/core/business/expenseLists';
-import { countProjectTasks } from '@/core/business/openTasks';
 import type { BusinessExpense, Project } from '@/core/business/records';
+import { getProjectBoardId } from '@/core/tasks/boards';
+import { boardStatusCounts } from '@/core/tasks/lists';
 import type { TaskStatus } from '@/core/tasks/records';
 import { isCurrentMember } from '@/core/teams/access';
 import { useRecordView } from './useRecordView';
@@ -35,5 +37,8 @@ export function useBusinessExpenses(teamId: string, projectId: string | null): r
 /** Returns a function that counts the tasks of a project that have one of `statuses`. */
 export function useTaskCounter(): (project: Project, statuses: readonly TaskStatus[]) => number {
   const view = useRecordView('task');
-  return ({ id }, statuses) => countProjectTasks(view, id, statuses);
+  return (project, statuses) => {
+    const statusCounts = view.project(boardStatusCounts, getProjectBoardId(project.id));
+    return sumBy(statuses, (status) => statusCounts.get(status) ?? 0);
+  };
 }

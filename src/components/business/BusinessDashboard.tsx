@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OPEN_TASK_STATUSES } from '@/core/business/openTasks';
+import { UNFINISHED_STATUSES } from '@/core/tasks/status';
 import { BarList } from '@/src/components/charts';
 import { TeamSwitcher } from '@/src/components/groups/TeamSwitcher';
 import { Card, Inline, LinkButton, RowGroup, ScreenScroll, Section, StatTile, Touchable } from '@/src/components/ui';
@@ -16,6 +16,7 @@ import { NoTeamsCard } from './TeamList';
 import { useTeamTasks } from './useTeamTasks';
 
 const MAX_APPROVAL_COUNT = 3;
+const CHARTED_STATUSES = [...UNFINISHED_STATUSES, 'submitted'] as const;
 
 function TeamDashboard({ details, switcher }: { details: TeamDetails; switcher: ReactNode }): ReactNode {
   const { t } = useTranslation(['business', 'tasks', 'common']);
@@ -23,7 +24,7 @@ function TeamDashboard({ details, switcher }: { details: TeamDetails; switcher: 
   const teamId = details.team.id;
   const approvals = useTeamApprovals(teamId);
   const { countTeamTasks, openBoard } = useTeamTasks(teamId);
-  const openTaskCount = countTeamTasks(OPEN_TASK_STATUSES);
+  const chartedTaskCount = countTeamTasks(CHARTED_STATUSES);
   const openApprovals = (): void => openScreen('Approvals', { teamId });
 
   return (
@@ -37,8 +38,8 @@ function TeamDashboard({ details, switcher }: { details: TeamDetails; switcher: 
           <StatTile
             tone="primary"
             label={t('tasks.open')}
-            values={[String(openTaskCount)]}
-            onPress={() => openBoard(OPEN_TASK_STATUSES)}
+            values={[String(countTeamTasks(UNFINISHED_STATUSES))]}
+            onPress={() => openBoard(UNFINISHED_STATUSES)}
           />
           <StatTile
             tone={approvals.length > 0 ? 'warning' : 'neutral'}
@@ -60,12 +61,12 @@ function TeamDashboard({ details, switcher }: { details: TeamDetails; switcher: 
           </RowGroup>
         </Section>
       )}
-      {openTaskCount > 0 && (
+      {chartedTaskCount > 0 && (
         <Section title={t('tasks.byStatus')}>
           <Card paddingY="sm">
             <BarList
-              maxValue={openTaskCount}
-              items={OPEN_TASK_STATUSES.map((status) => {
+              maxValue={chartedTaskCount}
+              items={CHARTED_STATUSES.map((status) => {
                 const taskCount = countTeamTasks([status]);
                 return {
                   key: status,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '@/core/business/records';
-import { OPEN_TASK_STATUSES } from '@/core/business/openTasks';
+import { UNFINISHED_STATUSES } from '@/core/tasks/status';
 import { Card, EmptyState, LinkButton, ListRow, RowGroup, Section, showOverlay, Touchable } from '@/src/components/ui';
 import { SPACE } from '@/src/constants/theme';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
@@ -24,7 +24,7 @@ function ProjectRow({ project, currency }: { project: Project; currency: string 
         icon={PROJECT_ICON}
         title={project.name}
         subtitle={joinDetails(
-          t('tasks:boards.openCount', { count: countTasks(project, OPEN_TASK_STATUSES) }),
+          t('tasks:boards.openCount', { count: countTasks(project, UNFINISHED_STATUSES) }),
           project.requireApproval && t('projects.approvalRequired')
         )}
         isPending={useIsPending('project', project.id)}
