@@ -1,6 +1,8 @@
 import { getDefaultCategoryId } from '@/core/categories/defaults';
-import type { CommandInput } from '@/core/commands/registry';
+import { COMMANDS, type CommandInput, type CommandType } from '@/core/commands/registry';
+import { DAY_MS, HOUR_MS } from '@/core/dates';
 import { getCreatorMemberId } from '@/core/teams/teamCommands';
+import { runServerCommand } from '@/server/sync/writeTransaction';
 import { getDateFromToday, getSampleId, type Sample } from './sampleUser';
 
 export const STUDIO_ID = getSampleId('team:studio');
@@ -19,21 +21,23 @@ interface SampleExpense {
   amount: number;
   payer: keyof typeof STUDIO_MEMBER_IDS;
   daysAgo: number;
+  decision?: 'approve' | 'reject';
   money?: Partial<CommandInput<'businessExpense.create'>['money']>;
 }
 
 const WEBSITE_EXPENSES: readonly SampleExpense[] = [
-  { note: 'Photo shoot', category: 'Marketing', amount: 185_000, payer: 'cleo', daysAgo: 34 },
-  { note: 'Hosting for a year', category: 'Software', amount: 62_400, payer: 'ben', daysAgo: 21 },
+  { note: 'Photo shoot', category: 'Marketing', amount: 185_000, payer: 'cleo', daysAgo: 34, decision: 'approve' },
+  { note: 'Hosting for a year', category: 'Software', amount: 62_400, payer: 'ben', daysAgo: 21, decision: 'approve' },
   {
     note: 'Typeface licence',
     category: 'Software',
     amount: 30_000,
     payer: 'cleo',
     daysAgo: 12,
+    decision: 'approve',
     money: { currency: 'EUR', rate: '1.085' },
   },
-  { note: 'Team dinner', category: 'Meals', amount: 24_800, payer: 'ben', daysAgo: 6 },
+  { note: 'Team dinner', category: 'Meals', amount: 24_800, payer: 'ben', daysAgo: 6, decision: 'reject' },
   { note: 'Test phones', category: 'Equipment', amount: 54_000, payer: 'ben', daysAgo: 2 },
   { note: 'Stock illustrations', category: 'Marketing', amount: 8_900, payer: 'cleo', daysAgo: 1 },
 ];
@@ -45,16 +49,28 @@ const EXPENSES_WITHOUT_PROJECT: readonly SampleExpense[] = [
   { note: 'Printer paper and toner', category: 'Office', amount: 7_450, payer: 'ana', daysAgo: 4 },
 ];
 
-const getExpenseId = (note: string): string => getSampleId(`businessExpense:${note}`);
+const DECISION_DELAY_MS = 19 * HOUR_MS;
+
+/** Runs a command as if the time were `now`, so that the report has a realistic approval turnaround. */
+function runBackdatedCommand<Type extends CommandType>(
+  { context }: Sample,
+  options: { actorId: string; now: number },
+  type: Type,
+  input: CommandInput<Type>
+): Promise<void> {
+  return runServerCommand(context.database, options, (commandContext) => COMMANDS[type].execute(commandContext, input));
+}
 
 async function addExpenses(
   sample: Sample,
   projectId: string | null,
   expenses: readonly SampleExpense[]
 ): Promise<void> {
-  for (const { note, category, amount, payer, daysAgo, money } of expenses) {
-    await sample[payer].runCommand('businessExpense.create', {
-      id: getExpenseId(note),
+  for (const { note, category, amount, payer, daysAgo, money, decision } of expenses) {
+    const id = getSampleId(`businessExpense:${note}`);
+    const createdAt = Date.now() - daysAgo * DAY_MS;
+    await runBackdatedCommand(sample, { actorId: sample[payer].id, now: createdAt }, 'businessExpense.create', {
+      id,
       teamId: STUDIO_ID,
       projectId,
       money: { amount, currency: 'USD', ...money },
@@ -63,6 +79,14 @@ async function addExpenses(
       date: getDateFromToday(-daysAgo),
       note,
     });
+
+    const decisionOptions = { actorId: sample.ana.id, now: createdAt + DECISION_DELAY_MS };
+    if (decision === 'approve') {
+      await runBackdatedCommand(sample, decisionOptions, 'businessExpense.approve', { id, version: 1 });
+    } else if (decision === 'reject') {
+      const input = { id, version: 1, note: 'Please attach the receipt.' };
+      await runBackdatedCommand(sample, decisionOptions, 'businessExpense.reject', input);
+    }
   }
 }
 
@@ -100,13 +124,4 @@ export async function seedBusiness(sample: Sample): Promise<void> {
   await addExpenses(sample, WEBSITE_PROJECT_ID, WEBSITE_EXPENSES);
   await addExpenses(sample, TRADE_FAIR_PROJECT_ID, TRADE_FAIR_EXPENSES);
   await addExpenses(sample, null, EXPENSES_WITHOUT_PROJECT);
-
-  for (const note of ['Photo shoot', 'Hosting for a year', 'Typeface licence']) {
-    await sample.ana.runCommand('businessExpense.approve', { id: getExpenseId(note), version: 1 });
-  }
-  await sample.ana.runCommand('businessExpense.reject', {
-    id: getExpenseId('Team dinner'),
-    version: 1,
-    note: 'Please attach the receipt.',
-  });
 }
