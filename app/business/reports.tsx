@@ -3,21 +3,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '@/core/business/records';
 import type { Team } from '@/core/teams/records';
-import { REPORTS_ICON, toProjectOption } from '@/src/components/business/businessAppearance';
+import { toProjectOption } from '@/src/components/business/businessAppearance';
 import { ProjectReportSections } from '@/src/components/business/ProjectReportSections';
-import { EmptyState, pickOption, Screen, ScreenScroll, SelectField } from '@/src/components/ui';
-import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
+import { NoProjectsCard } from '@/src/components/business/ProjectSection';
+import { NoTeamsCard } from '@/src/components/business/TeamList';
+import { FloatingButton, pickOption, Screen, ScreenScroll, SelectField } from '@/src/components/ui';
+import type { ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useBusinessTeams, useProjects } from '@/src/hooks/useBusiness';
+import { useReportExport } from '@/src/hooks/useProjectReport';
+import type { TeamDetails } from '@/src/hooks/useTeam';
+
+function NoReportsCard({ details }: { details: TeamDetails | undefined }): ReactNode {
+  return details ? <NoProjectsCard details={details} /> : <NoTeamsCard />;
+}
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
   const { t } = useTranslation('business');
-  const { openScreen } = useAppNavigation();
   const navigation = useNavigation<{ setParams(params: { projectId: string }): void }>();
   const teams = useBusinessTeams();
   const projects = useProjects();
+  const exportReport = useReportExport();
   const findTeam = ({ teamId }: Project): Team | undefined => teams.find(({ team }) => team.id === teamId)?.team;
   const project = projects.find(({ id }) => id === route.params?.projectId) ?? projects[0];
-  const team = project && findTeam(project);
+  const defaultTeam = teams.find(({ canManage }) => canManage) ?? teams[0];
+  const team = project ? findTeam(project) : defaultTeam?.team;
 
   async function pickProject(): Promise<void> {
     const options = projects.map((option) => toProjectOption(option, findTeam(option)?.name));
@@ -26,7 +35,20 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
   }
 
   return (
-    <Screen title={t('reports.title')} subtitle={team?.name}>
+    <Screen
+      title={t('reports.title')}
+      subtitle={team?.name}
+      floatingAction={
+        project &&
+        team && (
+          <FloatingButton
+            icon="share-outline"
+            label={t('reports.export')}
+            onPress={() => exportReport(project, team.currency)}
+          />
+        )
+      }
+    >
       <ScreenScroll>
         {project && team ? (
           <>
@@ -34,12 +56,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
             <ProjectReportSections team={team} project={project} />
           </>
         ) : (
-          <EmptyState
-            icon={REPORTS_ICON}
-            title={t('reports.empty.title')}
-            message={t('reports.empty.message')}
-            action={{ label: t('reports.empty.action'), onPress: () => openScreen('Teams') }}
-          />
+          <NoReportsCard details={defaultTeam} />
         )}
       </ScreenScroll>
     </Screen>

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { addAttachment } from '@/core/attachments/commands';
 import { loadBalances } from '@/core/balances/balances';
 import { getDefaultCategoryId } from '@/core/categories/defaults';
 import { computeCashFlows } from '@/core/insights/cashFlow';
+import { recordAttachment } from '@/test/support/attachments';
 import { addApprovedExpense, addBusinessExpense, buildBusinessExpense, createStudio } from '@/test/support/business';
 import { MemoryServer } from '@/test/support/memoryServer';
 
@@ -119,10 +118,7 @@ test('of two concurrent money edits, the later wins as a whole', async () => {
 
 test('deleting an expense deletes its receipts', async () => {
   const id = await addBusinessExpense(studio);
-  const receipt = { id: randomUUID(), fileName: 'receipt.png', mime: 'image/png', sizeBytes: 100 };
-  await server.runServerCommand(studio.member.id, (context) =>
-    addAttachment(context, { ...receipt, parentType: 'businessExpense', parentId: id })
-  );
+  const receipt = await recordAttachment(server, studio.member.id, { parentType: 'businessExpense', parentId: id });
 
   await studio.member.runCommand('businessExpense.delete', { id });
 

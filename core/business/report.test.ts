@@ -10,7 +10,7 @@ import {
 } from '@/test/support/business';
 import { MemoryServer } from '@/test/support/memoryServer';
 import { getProjectReport } from './report';
-import { toReportCsv } from './reportCsv';
+import { createReportCsv } from './reportCsv';
 
 let server, studio;
 beforeEach(async () => {
@@ -92,7 +92,7 @@ describe('approval turnaround', () => {
 });
 
 describe('the CSV export', () => {
-  const parseRows = (report) => Papa.parse(toReportCsv(report, 'USD'), { skipEmptyLines: true }).data;
+  const parseRows = (report) => Papa.parse(createReportCsv(report, 'USD'), { skipEmptyLines: true }).data;
 
   test('has one row per figure', async () => {
     await addApprovedExpense(studio, { amount: 110_050 });

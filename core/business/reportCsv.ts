@@ -33,7 +33,7 @@ function listTurnaroundRows(subject: string, { decisionCount, averageMs }: Turna
 }
 
 /** Serializes `report` as one table with a row per figure. `currency` is the team's. */
-export function toReportCsv(report: ProjectReport, currency: string): string {
+export function createReportCsv(report: ProjectReport, currency: string): string {
   const rows = [
     ...listBudgetRows(report, currency),
     ...report.completedTasks.map(({ member, taskCount }): ReportRow => [

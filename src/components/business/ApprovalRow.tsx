@@ -24,7 +24,7 @@ export function ApprovalRow({ approval }: { approval: Approval }): ReactNode {
       icon={isTask ? 'checkbox-outline' : 'receipt-outline'}
       tone="warning"
       title={getApprovalTitle(approval)}
-      subtitle={joinDetails(t(`approvals.recordTypes.${recordType}`), project?.name)}
+      subtitle={joinDetails(t('approvals.toApprove'), project?.name)}
       isPending={useIsPending(recordType, id)}
       value={amount !== null && team ? formatMoney(amount, team.currency) : undefined}
       hasChevron={isTask}

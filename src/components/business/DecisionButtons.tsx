@@ -6,13 +6,12 @@ import { Button, Inline, showOverlay } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 import { showToast } from '@/src/hooks/useToast';
 
+interface DecisionButtonsProps extends Pick<Approval, 'recordType' | 'id' | 'version' | 'title'> {
+  isDisabled?: boolean;
+}
+
 /** Approves or rejects exactly `version` of a task or an expense. */
-export function DecisionButtons({
-  recordType,
-  id,
-  version,
-  title,
-}: Pick<Approval, 'recordType' | 'id' | 'version' | 'title'>): ReactNode {
+export function DecisionButtons({ recordType, id, version, title, isDisabled }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation(['business', 'tasks', 'common']);
   const { runCommand, tryCommand } = useCommand();
 
@@ -33,6 +32,7 @@ export function DecisionButtons({
         isSmall
         label={t('tasks:approval.approve')}
         accessibilityLabel={t('common:labelledValue', { label: t('tasks:approval.approve'), value: title })}
+        isDisabled={isDisabled}
         onPress={approveRecord}
       />
       <Button
@@ -41,6 +41,7 @@ export function DecisionButtons({
         variant="danger"
         label={t('tasks:approval.rejectWithNote')}
         accessibilityLabel={t('common:labelledValue', { label: t('tasks:approval.rejectWithNote'), value: title })}
+        isDisabled={isDisabled}
         onPress={() => showOverlay(<RejectSheet onReject={rejectRecord} />)}
       />
     </Inline>

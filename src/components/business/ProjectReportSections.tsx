@@ -6,7 +6,7 @@ import type { Turnaround } from '@/core/business/report';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/dates';
 import type { Team } from '@/core/teams/records';
 import { BarList } from '@/src/components/charts';
-import { Button, Card, ListRow, RowGroup, Section, type IconName } from '@/src/components/ui';
+import { Card, ListRow, RowGroup, Section, type IconName } from '@/src/components/ui';
 import { useProjectReport } from '@/src/hooks/useProjectReport';
 import { BudgetSummary } from './BudgetSummary';
 
@@ -35,7 +35,7 @@ function TurnaroundRow({ title, icon, turnaround: { decisionCount, averageMs } }
 
 export function ProjectReportSections({ team, project }: { team: Team; project: Project }): ReactNode {
   const { t } = useTranslation('business');
-  const { report, exportReport } = useProjectReport(project, team.currency);
+  const report = useProjectReport(project);
   return (
     <>
       <Section title={t('reports.budget')}>
@@ -62,7 +62,6 @@ export function ProjectReportSections({ team, project }: { team: Team; project: 
           <TurnaroundRow icon="receipt-outline" title={t('reports.expenses')} turnaround={report.expenseTurnaround} />
         </RowGroup>
       </Section>
-      <Button icon="share-outline" label={t('reports.export')} onPress={exportReport} />
     </>
   );
 }

@@ -40,28 +40,36 @@ function ProjectRow({ project, currency }: { project: Project; currency: string 
   );
 }
 
-/** A team's projects, each with its budget. */
-export function ProjectSection({ details: { team, canManage } }: { details: TeamDetails }): ReactNode {
+export function NoProjectsCard({ details: { team, canManage } }: { details: TeamDetails }): ReactNode {
   const { t } = useTranslation('business');
-  const projects = useProjects(team.id);
-  const openNewProject = (): Promise<void> => showOverlay(<ProjectSheet team={team} />);
+  const firstProjectAction = {
+    label: t('projects.empty.action'),
+    onPress: () => showOverlay(<ProjectSheet team={team} />),
+  };
+  return (
+    <Card>
+      <EmptyState
+        icon={PROJECT_ICON}
+        title={t('projects.empty.title')}
+        message={t(canManage ? 'projects.empty.message' : 'projects.empty.messageForMembers')}
+        action={canManage ? firstProjectAction : undefined}
+      />
+    </Card>
+  );
+}
 
-  if (projects.length === 0) {
-    return (
-      <Card>
-        <EmptyState
-          icon={PROJECT_ICON}
-          title={t('projects.empty.title')}
-          message={t(canManage ? 'projects.empty.message' : 'projects.empty.messageForMembers')}
-          action={canManage ? { label: t('projects.empty.action'), onPress: openNewProject } : undefined}
-        />
-      </Card>
-    );
-  }
+/** A team's projects, each with its budget. */
+export function ProjectSection({ details }: { details: TeamDetails }): ReactNode {
+  const { t } = useTranslation('business');
+  const { team, canManage } = details;
+  const projects = useProjects(team.id);
+  if (projects.length === 0) return <NoProjectsCard details={details} />;
   return (
     <Section
       title={t('projects.title')}
-      trailing={canManage && <LinkButton label={t('projects.new')} onPress={openNewProject} />}
+      trailing={
+        canManage && <LinkButton label={t('projects.new')} onPress={() => showOverlay(<ProjectSheet team={team} />)} />
+      }
     >
       <RowGroup>
         {projects.map((project) => (
