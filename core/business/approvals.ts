@@ -5,7 +5,8 @@ import { defineCommand } from '@/core/commands/definition';
 import { assertAllowed, Refusal } from '@/core/commands/refusal';
 import { requireRecord, updateRecord } from '@/core/commands/write';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
-import { idInputSchema, idSchema, noteSchema } from '@/core/records/fields';
+import { idInputSchema, idSchema } from '@/core/records/fields';
+import { rejectionNoteSchema } from '@/core/tasks/records';
 import { listUserIds, type TeamAccess } from '@/core/teams/access';
 import { listManagerUserIds, requireBusinessAccess } from './access';
 import { sendBudgetAlert } from './budgetAlerts';
@@ -83,7 +84,7 @@ export const approvalCommands = {
   }),
 
   'businessExpense.reject': defineCommand({
-    input: decisionInputSchema.extend({ note: noteSchema.min(1, 'Say why it is rejected') }),
+    input: decisionInputSchema.extend({ note: rejectionNoteSchema }),
     run: (context, input) => decideExpense(context, input, { approvalStatus: 'rejected', rejectionNote: input.note }),
   }),
 

@@ -70,12 +70,12 @@ test('a manager sees the receipt that a member attached to a new expense', async
   const fileChooser = memberPage.waitForEvent('filechooser');
   await getButton(memberPage, 'Choose a photo').click();
   await (await fileChooser).setFiles({ name: 'taxi.png', mimeType: 'image/png', buffer: buildPng() });
-  await expect(memberPage.getByRole('button', { name: /^View / })).toBeVisible();
+  await expect(getButton(memberPage, 'Remove taxi.png')).toBeVisible();
   await getButton(memberPage, 'Save').click();
 
   const managerPage = await openApp(studio.manager, '/more/approvals');
   await managerPage.getByRole('button', { name: '$42.00' }).click();
-  await expect(managerPage.getByRole('button', { name: /^View / })).toBeVisible();
+  await expect(getButton(managerPage, 'View taxi.png')).toBeVisible();
 });
 
 test("a member reads the note of a manager's rejection", async ({ server, openApp }) => {
