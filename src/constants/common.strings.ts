@@ -65,6 +65,7 @@ export const commonStrings = {
   errors: {
     network: 'Tallykin cannot reach the server. Check your connection and try again.',
     storageFull: 'This device has no storage left, so the change was not saved. Free some space and try again.',
+    tooLarge: 'This is larger than the server accepts',
     unexpected: 'Something went wrong. Try again.',
   },
   amountErrors: {

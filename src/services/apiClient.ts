@@ -1,6 +1,7 @@
 import attempt from 'lodash/attempt';
 import { z } from 'zod';
 import { sessionSchema, type Session } from '@/core/users/credentials';
+import { commonStrings } from '@/src/constants/common.strings';
 import type { SessionStore } from '@/src/store/sessionStore';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -114,9 +115,10 @@ export class ApiClient {
       });
       if (response.ok) return await readBody(response);
       const errorBody = errorBodySchema.safeParse(attempt(JSON.parse, await response.text())).data;
-      throw errorBody
-        ? new ApiError(response.status, errorBody.message)
-        : new Error(`status ${response.status} without a JSON body`);
+      if (errorBody) throw new ApiError(response.status, errorBody.message);
+      // A proxy's size limit answers with a page, and retrying the same request would never succeed.
+      if (response.status === 413) throw new ApiError(413, commonStrings.errors.tooLarge);
+      throw new Error(`status ${response.status} without a JSON body`);
     } catch (cause) {
       throw cause instanceof ApiError ? cause : new NetworkError(`request to ${path} failed`, { cause });
     } finally {

@@ -78,6 +78,20 @@ describe('the queue', () => {
     expect(api.view.listAll('expense')).toHaveLength(501);
   });
 
+  test("a batch above a proxy's size limit is sent in smaller parts", async () => {
+    for (const note of ['First', 'Second']) await addExpense(device, group, { amount: 100, note });
+    const { fetch } = api;
+    api.fetch = async (url, options) =>
+      options.body && JSON.parse(options.body).mutations.length > 1
+        ? new Response('<h1>Too large</h1>', { status: 413 })
+        : fetch(url, options);
+
+    await expect(device.syncNow()).rejects.toThrow('larger than the server accepts');
+    await device.syncNow();
+
+    expect(listNotes(api.view)).toEqual(['First', 'Second']);
+  });
+
   test("two tabs keep each other's edits", async () => {
     const otherTab = await device.restart();
     await addExpense(device, group, { amount: 100, note: 'Tab 1' });

@@ -7,6 +7,8 @@ import { hideToast, useToast } from '@/src/hooks/useToast';
 import { Notice } from './notice';
 import { COLUMN_STYLE } from './screen-layout';
 
+const SHEET_TITLE_CLEARANCE = SPACE.xxl + SIZE.touchTarget + 2 * SPACE.md;
+
 /** Shows the current toast above the floating button, or at the top, where a keyboard cannot cover it. */
 export function ToastHost({ isAtTop }: { isAtTop: boolean }): ReactNode {
   const { toast } = useToast();
@@ -38,7 +40,7 @@ export function ToastHost({ isAtTop }: { isAtTop: boolean }): ReactNode {
       style={[
         COLUMN_STYLE,
         { position: 'absolute' },
-        isAtTop ? { top } : { bottom: bottom + SIZE.row + SIZE.floatingButtonClearance },
+        isAtTop ? { top: top + SHEET_TITLE_CLEARANCE } : { bottom: bottom + SIZE.row + SIZE.floatingButtonClearance },
       ]}
     >
       <View
