@@ -1,11 +1,10 @@
+import { CARD_BILL_NOTICE_DAYS } from '@/core/accounts/cardBills';
 import type { Account } from '@/core/accounts/records';
 import type { CardStatement } from '@/core/accounts/statement';
 import { addToDate } from '@/core/dates';
 import type { Debt, DebtPayment } from '@/core/debts/records';
 import { getRemainingAmount, isOutstanding } from '@/core/debts/status';
 import type { NotificationContent } from '@/core/notifications/notifyUsers';
-
-const CARD_BILL_NOTICE_DAYS = 3;
 
 /** A reminder of money that is due on a calendar date. */
 export interface DatedReminder {
