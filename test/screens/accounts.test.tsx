@@ -108,6 +108,22 @@ describe('the transaction form', () => {
     await waitForRecords('transaction', [{ kind: 'income', categoryId: null }]);
   });
 
+  test.each([
+    ['Expense', 'Account: Travel card'],
+    ['Income', 'Account: Everyday'],
+  ])('after an expense by card, %s starts with "%s"', async (tabName, expectedLabel) => {
+    await createAccount(ana, { name: 'Travel card', type: 'credit' });
+    await startEntry('12');
+    await pressButton('Account: Everyday');
+    await pressControl('radio', /Travel card/);
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressButton('Add');
+    await pressControl('tab', tabName);
+
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
   test('Repeat creates a recurrence', async () => {
     await startEntry('45');
     await pressButton('Repeat: Never');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STANDALONE_ENTRY_TYPES } from '@/core/accounts/transactions';
+import { STANDALONE_ENTRY_TYPES, type EntryType } from '@/core/accounts/transactions';
 import type { Frequency } from '@/core/recurrences/records';
 import { Sheet } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
@@ -16,20 +16,27 @@ interface TransactionSheetProps {
   prefill?: Partial<TransactionDraft>;
 }
 
-/** Adds an expense, income, refund or transfer. Without `accountId`, it starts on the account last spent from. */
+/** Adds an expense, income, refund or transfer. Without `accountId`, expenses and income use their last account. */
 export function TransactionSheet({ accountId, frequency, prefill }: TransactionSheetProps): ReactNode {
   const { t } = useTranslation('accounts');
   const createEntry = useCreateEntry();
   const accounts = useSelectableAccounts(accountId);
-  const [lastAccountId, rememberAccountId] = useLastChoice('account:transaction');
-  const initialAccount = accounts.find(({ id }) => id === (accountId ?? lastAccountId)) ?? accounts[0];
+  const [expenseAccountId, rememberExpenseAccountId] = useLastChoice('account:expense');
+  const [incomeAccountId, rememberIncomeAccountId] = useLastChoice('account:income');
+
+  function getDefaultAccountId(entryType: EntryType): string | undefined {
+    const lastId = entryType === 'income' || entryType === 'transfer' ? incomeAccountId : expenseAccountId;
+    return (accounts.find(({ id }) => id === (accountId ?? lastId)) ?? accounts[0])?.id;
+  }
+  const initialAccountId = getDefaultAccountId('expense');
 
   async function saveEntry(draft: TransactionDraft): Promise<void> {
     await createEntry(draft);
-    if (draft.entryType === 'expense') rememberAccountId(draft.accountId);
+    if (draft.entryType === 'expense') rememberExpenseAccountId(draft.accountId);
+    if (draft.entryType === 'income') rememberIncomeAccountId(draft.accountId);
   }
 
-  if (!initialAccount) {
+  if (!initialAccountId) {
     return (
       <Sheet title={t('entry.newTitle')}>
         <CreateAccountPrompt reason="empty" />
@@ -40,8 +47,9 @@ export function TransactionSheet({ accountId, frequency, prefill }: TransactionS
     <TransactionFormSheet
       title={t('entry.newTitle')}
       accounts={accounts}
-      prefill={{ entryType: 'expense', accountId: initialAccount.id, frequency, ...prefill }}
+      prefill={{ entryType: 'expense', accountId: initialAccountId, frequency, ...prefill }}
       entryTypes={accounts.length > 1 ? [...STANDALONE_ENTRY_TYPES, 'transfer'] : STANDALONE_ENTRY_TYPES}
+      getDefaultAccountId={getDefaultAccountId}
       canRepeat
       onSubmit={saveEntry}
     />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@/core/accounts/records';
@@ -32,6 +32,8 @@ interface TransactionFormSheetProps {
   prefill: TransactionPrefill;
   /** The types to switch between. If omitted, the type is fixed. */
   entryTypes?: readonly EntryType[];
+  /** If given, switching the type also switches the account, unless the user has picked another. */
+  getDefaultAccountId?: (entryType: EntryType) => string | undefined;
   canRepeat?: boolean;
   /** Hides the amount and the account. */
   isAmountFixed?: boolean;
@@ -45,6 +47,7 @@ export function TransactionFormSheet({
   accounts,
   prefill,
   entryTypes,
+  getDefaultAccountId,
   canRepeat,
   isAmountFixed,
   notice,
@@ -52,12 +55,19 @@ export function TransactionFormSheet({
 }: TransactionFormSheetProps): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
   const form = useSchemaForm(createTransactionFormSchema(accounts), getTransactionFormValues(accounts, prefill));
-  const { control, getValues, setFocus } = form;
+  const { control, getValues, setValue, setFocus } = form;
   const [entryType, accountId, toAccountId] = useWatch({ control, name: ['entryType', 'accountId', 'toAccountId'] });
   const isTransfer = entryType === 'transfer';
   const currency = findAccountCurrency(accounts, accountId);
   const receivedCurrency = isTransfer ? findAccountCurrency(accounts, toAccountId) : undefined;
   const accountOptions = toAccountOptions(accounts);
+
+  const defaultAccountId = getDefaultAccountId?.(entryType) ?? prefill.accountId;
+  const previousDefaultAccountId = useRef(defaultAccountId);
+  useEffect(() => {
+    if (getValues('accountId') === previousDefaultAccountId.current) setValue('accountId', defaultAccountId);
+    previousDefaultAccountId.current = defaultAccountId;
+  }, [defaultAccountId, getValues, setValue]);
 
   // After a switch of the type, the next keystroke is the amount.
   useEffect(() => {
