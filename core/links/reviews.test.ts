@@ -71,6 +71,13 @@ describe('an expense paid from an account', () => {
     expect((await pullCashFlow(ana)).spending).toBe(10_000);
   });
 
+  test('restoring a transaction after linking the expense anew reports a duplicate', async () => {
+    await ana.runCommand('transaction.delete', { id: transactionId });
+    await saveLink(ana, 'expense', expenseId, bankId);
+    await ana.runCommand('transaction.restore', { id: transactionId });
+    expect(await pullReviewReasons()).toEqual(['duplicate']);
+  });
+
   test('leaving the group changes nothing in the past', async () => {
     await saveLink(ana, 'settlement', await scenario.recordPayment('Ben', 'Ana', 5000), bankId);
     await ana.runCommand('membership.leave', { teamId: scenario.group.id });

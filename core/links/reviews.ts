@@ -1,6 +1,6 @@
 import type { Account, Transaction } from '@/core/accounts/records';
 import type { RecordView } from '@/core/records/memoryDatabase';
-import { compareNewestFirst, defineSortedList } from '@/core/records/projections';
+import { compareNewestFirst, defineSortedList, defineTotals } from '@/core/records/projections';
 import { findLinkedTransaction, findLinkTarget, findUserPayment } from './lookup';
 import {
   getLinkedMoney,
@@ -24,6 +24,16 @@ export type LinkReview = { transaction: Transaction; account: Account } & (
 
 const linkedTransactionsByDate = defineSortedList('transaction', 'userId', compareNewestFirst, isLinkedToGroup);
 
+const linkCountByTargetId = defineTotals('transaction', 'userId', ({ linkedId }, addToTotal) => {
+  if (linkedId) addToTotal(linkedId, 1);
+});
+
+function isDuplicateLink(view: LinkView, { id, userId }: Transaction, target: LinkTarget): boolean {
+  // Skips the lookup in the common case. A payment can also be linked through the claims merged into it.
+  if (isExpense(target) && view.project(linkCountByTargetId, userId).get(target.id) === 1) return false;
+  return findLinkedTransaction(view, target, userId)?.id !== id;
+}
+
 function getNoPaymentReason(target: LinkTarget): BrokenLinkReason {
   if (isExpense(target)) return target.deletedAt === null ? 'notPayer' : 'deleted';
   const { status } = target;
@@ -38,9 +48,7 @@ export function findLinkReview(view: LinkView, transaction: Transaction): LinkRe
   if (!target) return { transaction, account, reason: 'missing' };
   const payment = findUserPayment(view, target, transaction.userId);
   if (!payment) return { transaction, account, reason: getNoPaymentReason(target) };
-  if (findLinkedTransaction(view, target, transaction.userId)?.id !== transaction.id) {
-    return { transaction, account, reason: 'duplicate' };
-  }
+  if (isDuplicateLink(view, transaction, target)) return { transaction, account, reason: 'duplicate' };
   const money = getLinkedMoney(payment, account.currency);
   return isReviewedFor(transaction, money)
     ? undefined
