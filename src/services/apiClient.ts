@@ -1,5 +1,5 @@
-import attempt from 'lodash/attempt';
 import { z } from 'zod';
+import { parseJson } from '@/core/parseJson';
 import { sessionSchema, type Session } from '@/core/users/credentials';
 import { commonStrings } from '@/src/constants/common.strings';
 import type { SessionStore } from '@/src/store/sessionStore';
@@ -114,7 +114,7 @@ export class ApiClient {
         signal: controller.signal,
       });
       if (response.ok) return await readBody(response);
-      const errorBody = errorBodySchema.safeParse(attempt(JSON.parse, await response.text())).data;
+      const errorBody = parseJson(errorBodySchema, await response.text());
       if (errorBody) throw new ApiError(response.status, errorBody.message);
       // A proxy's size limit answers with a page, and retrying the same request would never succeed.
       if (response.status === 413) throw new ApiError(413, commonStrings.errors.tooLarge);

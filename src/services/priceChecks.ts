@@ -1,7 +1,7 @@
-import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
 import noop from 'lodash/noop';
 import { z } from 'zod';
+import { parseJson } from '@/core/parseJson';
 import { QUOTE_INTERVAL_MS, quoteSchema } from '@/core/investments/quotes';
 import type { KeyValueStorage } from '@/src/store/keyValueStorage';
 import { ApiError, type UserApi } from './apiClient';
@@ -25,7 +25,7 @@ export type PriceChecks = z.infer<typeof priceChecksSchema>;
 const getStorageKey = (userId: string): string => `prices:${userId}`;
 
 export async function loadPriceChecks(storage: KeyValueStorage, userId: string): Promise<PriceChecks> {
-  return priceChecksSchema.safeParse(attempt(JSON.parse, await storage.getItem(getStorageKey(userId)))).data ?? {};
+  return parseJson(priceChecksSchema, await storage.getItem(getStorageKey(userId))) ?? {};
 }
 
 /** Keeps the rate limit and the stale marks across restarts. With storage full, they last until the app closes. */

@@ -1,6 +1,6 @@
-import attempt from 'lodash/attempt';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
+import { parseJson } from '@/core/parseJson';
 import { mutationSchema } from '@/core/sync/protocol';
 import { listKeys, removeKeys, type KeyValueStorage } from './keyValueStorage';
 
@@ -34,7 +34,7 @@ export class MutationQueue {
     const newKeys = (await listKeys(this.storage, this.prefix)).filter((key) => !this.entriesByKey.has(key));
     await Promise.all(
       newKeys.map(async (key) => {
-        const entry = queueEntrySchema.safeParse(attempt(JSON.parse, await this.storage.getItem(key))).data;
+        const entry = parseJson(queueEntrySchema, await this.storage.getItem(key));
         if (entry) this.entriesByKey.set(key, entry);
       })
     );

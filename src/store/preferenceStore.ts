@@ -1,7 +1,7 @@
-import attempt from 'lodash/attempt';
 import noop from 'lodash/noop';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseJson } from '@/core/parseJson';
 import type { KeyValueStorage } from './keyValueStorage';
 
 const PREFERENCES_KEY = 'preferences';
@@ -17,7 +17,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 
 /** Loads the settings that belong to this device. Every later change is stored. */
 export async function loadPreferenceStore(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
-  const stored = preferencesSchema.safeParse(attempt(JSON.parse, await storage.getItem(PREFERENCES_KEY))).data;
+  const stored = parseJson(preferencesSchema, await storage.getItem(PREFERENCES_KEY));
   const store = createStore<Preferences>(() => stored ?? preferencesSchema.parse({}));
   // With storage full, a preference lasts until the app closes. The replica already reports full storage.
   store.subscribe((preferences) => void storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)).catch(noop));

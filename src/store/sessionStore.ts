@@ -1,5 +1,5 @@
-import attempt from 'lodash/attempt';
 import { createStore } from 'zustand/vanilla';
+import { parseJson } from '@/core/parseJson';
 import { sessionSchema, type Session } from '@/core/users/credentials';
 import type { KeyValueStorage } from './keyValueStorage';
 
@@ -24,7 +24,7 @@ export class SessionStore {
 
   /** Reads the stored session, which another browser tab may have renewed or removed. */
   async loadSession(): Promise<Session | null> {
-    const session = sessionSchema.safeParse(attempt(JSON.parse, await this.storage.getItem(SESSION_KEY))).data ?? null;
+    const session = parseJson(sessionSchema, await this.storage.getItem(SESSION_KEY)) ?? null;
     this.state.setState({ session });
     return session;
   }

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
-import attempt from 'lodash/attempt';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { parseJson } from '@/core/parseJson';
 import { attachmentSchema } from '@/core/attachments/records';
 import type { FileIdentity, FileStorage } from './fileStorage';
 import { listKeys, removeKeys, type KeyValueStorage } from './keyValueStorage';
@@ -55,7 +55,7 @@ export class UploadQueue {
     return this.mutex.runExclusive(async () => {
       const keys = await listKeys(this.storage, this.prefix);
       const values = await Promise.all(keys.map((key) => this.storage.getItem(key)));
-      this.publishUploads(values.flatMap((value) => uploadSchema.safeParse(attempt(JSON.parse, value)).data ?? []));
+      this.publishUploads(values.flatMap((value) => parseJson(uploadSchema, value) ?? []));
     });
   }
 

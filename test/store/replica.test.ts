@@ -236,6 +236,12 @@ describe('the session', () => {
     expect(listNotes(api.view)).toEqual(['Sent']);
   });
 
+  test("a captive portal's 401 page does not sign the user out", async () => {
+    api.fetch = async () => new Response('<h1>Log in to the network</h1>', { status: 401 });
+    await expect(device.syncNow()).rejects.toThrow(NetworkError);
+    expect(device.app.sessions.getSession()).not.toBeNull();
+  });
+
   test('a forced sign-out keeps the queue for the next sign-in', async () => {
     await addExpense(device, group, { amount: 100, note: 'Kept' });
     api.userIdsByToken.clear();
