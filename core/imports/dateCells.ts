@@ -81,6 +81,11 @@ export function isDateCell(cell: string): boolean {
   return Object.values(getDateReadings(cell)).some(Boolean);
 }
 
+export function dependsOnDateOrder(cell: string): boolean {
+  const { dayFirst, monthFirst } = getDateReadings(cell);
+  return dayFirst !== monthFirst;
+}
+
 export function readDateCell(cell: string, order: DateOrder): { date: string } | Rejection {
   const date = getDateReadings(cell)[order];
   if (date) return { date };

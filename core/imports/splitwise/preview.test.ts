@@ -70,6 +70,7 @@ describe('previewSplitwise', () => {
   it.each([
     ['a bank statement', buildStatementCsv('2026-01-15,Bakery,-1.00'), 'This is not a Splitwise export'],
     ['a file with only headings', buildSplitwiseCsv(), 'headings but no expenses'],
+    ['amounts with an open separator', buildSplitwiseCsv('2026-05-01,x,General,5.000,EUR,5.000,-5.000,0'), '“5.000”'],
     ['dates in an open order', buildSplitwiseCsv('01/02/2026,x,General,5,EUR,5,-5,0'), 'comes first in 01/02/2026'],
   ])('refuses %s', (_, csv, message) => {
     expect(() => previewCsv(csv)).toThrow(message);

@@ -9,7 +9,7 @@ import { Refusal } from '@/core/commands/refusal';
 import { LIMITS } from '@/core/limits';
 import { getCurrencyDecimals, isCurrencyCode, toMinorUnits } from '@/core/money';
 import { findAmbiguousDateCell, listPossibleDateOrders, readDateCell, type DateOrder } from '../dateCells';
-import { detectDecimalSeparator, readAmountCell, type DecimalSeparator } from '../numberCells';
+import { detectDecimalSeparator, isAmbiguousNumberCell, readAmountCell, type DecimalSeparator } from '../numberCells';
 import {
   assertRowCount,
   getCell,
@@ -80,9 +80,15 @@ function readAmounts(
   if (!/^[A-Z]{3}$/.test(currency)) return { reason: 'It has no currency in the fifth column' };
   if (!isCurrencyCode(currency)) return { reason: `Tallykin does not support the currency ${currency}` };
 
+  const decimals = getWrittenDecimals(currency);
+  const separator = decimalSeparator ?? (decimals > WRITTEN_DECIMALS ? '.' : null);
   const amounts: number[] = [];
   for (const column of [COLUMNS.cost, ...people.map((person) => person.column)]) {
-    const reading = readAmountCell(getCell(row, column), getWrittenDecimals(currency), decimalSeparator);
+    const cell = getCell(row, column);
+    if (!separator && isAmbiguousNumberCell(cell)) {
+      return { reason: `The file does not show whether “${cell}” has decimals or thousands` };
+    }
+    const reading = readAmountCell(cell, decimals, separator);
     if ('reason' in reading) return reading;
     amounts.push(reading.amount);
   }

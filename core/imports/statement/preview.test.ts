@@ -105,6 +105,11 @@ describe('questions', () => {
     expect(preview).toMatchObject({ rows: [{ date: '2026-01-02' }], questions: [] });
   });
 
+  it('remembers no date order from a file that needs none', () => {
+    const { mapping } = previewCsv(buildStatementCsv('05/05/2026,Bakery,-1.00'));
+    expect(listQuestionFields(previewCsv(AMBIGUOUS_DATES, mapping))).toEqual(['dateOrder']);
+  });
+
   it('prefers the date order that the file shows to a remembered one', () => {
     const csv = buildStatementCsv('01/02/2026,A,-1', '13/02/2026,B,-1');
     expect(previewCsv(csv, { dateOrder: 'monthFirst' }).rows[0].date).toBe('2026-02-01');

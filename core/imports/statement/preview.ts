@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import { Refusal } from '@/core/commands/refusal';
 import { LIMITS } from '@/core/limits';
 import { getCurrencyDecimals } from '@/core/money';
-import { listPossibleDateOrders } from '../dateCells';
+import { dependsOnDateOrder, listPossibleDateOrders } from '../dateCells';
 import {
   detectDecimalSeparator,
   inferDecimalSeparator,
@@ -67,11 +67,13 @@ export function previewStatement(
   const choices = (requestedMapping.layout ?? layout.key) === layout.key ? requestedMapping : {};
   const merged = mergeMapping(layout, currency, choices);
 
-  const dateCells = layout.bodyRows.map((row) => getCell(row, merged.dateColumn));
+  const dateCells = [...new Set(layout.bodyRows.map((row) => getCell(row, merged.dateColumn)))];
   const dateOrders = listPossibleDateOrders(dateCells);
   const dateOrder = dateOrders.find((order) => dateOrders.length === 1 || order === merged.dateOrder) ?? null;
   const { separator, ambiguousCell } = resolveDecimalSeparator(layout, merged, currency);
-  const mapping = { ...merged, dateOrder, decimalSeparator: separator };
+  // The mapping is remembered, so it must not hold an order that neither the file nor the user gave.
+  const knownDateOrder = dateOrders.length > 1 || dateCells.some(dependsOnDateOrder) ? dateOrder : merged.dateOrder;
+  const mapping = { ...merged, dateOrder: knownDateOrder, decimalSeparator: separator };
 
   const provisionalOrder = dateOrder ?? dateOrders[0] ?? 'dayFirst';
   const { rows, skipped } = readStatementRows(layout, { ...mapping, dateOrder: provisionalOrder }, currency);
