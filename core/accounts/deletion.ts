@@ -15,6 +15,7 @@ const snapshotSchema = z.object({
   transaction: transactionSchema,
   currency: currencySchema,
   contribution: goalRecords.contribution.schema.nullable(),
+  goalCurrency: currencySchema.nullable(),
 });
 type Snapshot = z.infer<typeof snapshotSchema>;
 
@@ -22,7 +23,13 @@ async function deleteWithSnapshot(context: CommandContext, id: string): Promise<
   const transaction = await requireEditableTransaction(context, id);
   const { currency } = await requireOwnRecord(context, 'account', transaction.accountId);
   const contribution = await findContribution(context, transaction);
-  const snapshot: Snapshot = { transaction, currency, contribution: contribution ?? null };
+  const goal = contribution && (await requireOwnRecord(context, 'goal', contribution.goalId));
+  const snapshot: Snapshot = {
+    transaction,
+    currency,
+    contribution: contribution ?? null,
+    goalCurrency: goal?.currency ?? null,
+  };
   logActivity(context, 'transaction', transaction, 'deleted', { before: snapshot });
   deleteRecord(context, 'transaction', transaction);
   if (contribution) deleteRecord(context, 'contribution', contribution);
@@ -58,12 +65,13 @@ async function reinsertRecord<Type extends RecordType>(
 }
 
 async function restoreFromSnapshot(context: CommandContext, id: string): Promise<Transaction> {
-  const { transaction, currency, contribution } = await requireLatestSnapshot(context, id);
+  const { transaction, currency, contribution, goalCurrency } = await requireLatestSnapshot(context, id);
   const account = await requireOwnRecord(context, 'account', transaction.accountId);
   if (account.currency !== currency) throw new Refusal(409, 'The account has another currency now');
   await reinsertRecord(context, 'transaction', transaction);
   if (contribution) {
-    await requireOwnRecord(context, 'goal', contribution.goalId);
+    const goal = await requireOwnRecord(context, 'goal', contribution.goalId);
+    if (goal.currency !== goalCurrency) throw new Refusal(409, 'The goal has another currency now');
     await reinsertRecord(context, 'contribution', contribution);
   }
   logActivity(context, 'transaction', transaction, 'restored');

@@ -84,6 +84,14 @@ describe('a contribution that debits an account', () => {
     expect(getProgress().savedAmount).toBe(20_000);
   });
 
+  test('is not restored once the goal has another currency', async () => {
+    const id = getTransactionId();
+    await user.runCommand('transaction.delete', { id });
+    await user.runCommand('goal.update', { id: goalId, currency: 'JPY' });
+
+    expect((await user.tryCommand('transaction.restore', { id })).status).toBe(409);
+  });
+
   test('is deleted with its goal, which restores the balance', async () => {
     await user.runCommand('goal.delete', { id: goalId });
 
