@@ -5,7 +5,13 @@ import xorWith from 'lodash/xorWith';
 import type { ChangeSet } from '@/core/records/changeSet';
 import type { Scope } from '@/core/records/definition';
 import type { RecordReader } from '@/core/records/reader';
-import { getRecordDefinition, getRecordScope, RECORD_TYPES, type RecordType } from '@/core/records/registry';
+import {
+  getRecordDefinition,
+  getRecordScope,
+  RECORD_TYPES,
+  type AnyRecord,
+  type RecordType,
+} from '@/core/records/registry';
 import { listScopeRecords, type TypedRecord } from '@/core/records/scopeRecords';
 import { isVisibleToScopeUser, listScopeUsers, type ScopeUser } from './audience';
 
@@ -49,6 +55,19 @@ export async function computeFeedEntries(before: RecordReader, after: ChangeSet)
     }
   }
 
+  /** A former member sees an attachment only while they see its parent, so an edit of the parent can change that. */
+  async function addAttachmentEntries(type: RecordType, previous: AnyRecord, record: AnyRecord): Promise<void> {
+    const users = await currentState.listUsers(getRecordScope(type, record));
+    for (const user of users.filter(({ formerMember }) => formerMember)) {
+      const wasVisible = await isVisibleToScopeUser(before, user, type, previous);
+      if (wasVisible === (await isVisibleToScopeUser(after, user, type, record))) continue;
+      for (const state of [previousState, currentState]) {
+        for (const attachment of await state.reader.list('attachment', 'parentId', record.id))
+          await addEntries(state, [user], { type: 'attachment', record: attachment });
+      }
+    }
+  }
+
   const changes = after.listChanges();
   const accessScopes = changes.flatMap(({ type, previous, record }) => {
     const existing = record ?? previous;
@@ -73,6 +92,7 @@ export async function computeFeedEntries(before: RecordReader, after: ChangeSet)
       });
     if (record)
       await addEntries(currentState, await currentState.listUsers(getRecordScope(type, record)), { type, record });
+    if (previous && record) await addAttachmentEntries(type, previous, record);
   }
   return Array.from(entries.values());
 }
