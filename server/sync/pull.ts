@@ -5,13 +5,27 @@ import {
   RECORD_TYPES,
   type AnyRecord,
   type RecordChange,
+  type RecordType,
 } from '@/core/records/registry';
 import type { PullResponse } from '@/core/sync/protocol';
-import { runTransaction, type Connection, type Database } from '@/server/db/client';
+import { queryPrepared, runTransaction, type Connection, type Database } from '@/server/db/client';
 import { countFeedRows, selectFeedRows, selectFeedState, type FeedRow } from '@/server/db/feed';
 import { createRecordReader } from '@/server/db/recordReader';
+import { getRecordSql } from '@/server/db/recordSql';
 
 const PAGE_SIZE = 2_000;
+
+/** Returns the `limit` most recently created of `ids`. Feed order cannot tell, because an update moves a row last. */
+async function selectNewestIds(
+  connection: Connection,
+  type: RecordType,
+  ids: string[],
+  limit: number
+): Promise<string[]> {
+  if (ids.length <= limit) return ids;
+  const text = `select id from ${getRecordSql(type).table} where id = any($1::uuid[]) order by created_at desc limit $2`;
+  return (await queryPrepared<{ id: string }>(connection, text, [ids, limit])).map(({ id }) => id);
+}
 
 async function loadChanges(connection: Connection, rows: readonly FeedRow[]): Promise<RecordChange[]> {
   const reader = createRecordReader(connection);
@@ -24,7 +38,8 @@ async function loadChanges(connection: Connection, rows: readonly FeedRow[]): Pr
   for (const type of RECORD_TYPES) {
     // Records beyond the device limit would be discarded on arrival, so they go out as null.
     const { deviceLimit = PAGE_SIZE } = getRecordDefinition(type);
-    const ids = (visibleRowsByType[type] ?? []).slice(-deviceLimit).map(({ id }) => id);
+    const visibleIds = (visibleRowsByType[type] ?? []).map(({ id }) => id);
+    const ids = await selectNewestIds(connection, type, visibleIds, deviceLimit);
     for (const record of await reader.getMany(type, ids)) recordsByKey.set(getRecordKey(type, record.id), record);
   }
   return rows.map(({ type, id }) => ({ type, id, record: recordsByKey.get(getRecordKey(type, id)) ?? null }));

@@ -107,3 +107,17 @@ test('a pull with nothing new returns the same cursor', async () => {
 
   expect(await user.pullPage(timestamp)).toMatchObject({ changes: [], timestamp, hasMore: false });
 });
+
+test('marking 200 older notifications as read does not displace a newer one from the pull', async () => {
+  const user = await server.signUp('Rita');
+  const group = await createGroup(ana, [user]);
+  await ana.pushMutations(Array.from({ length: 201 }, () => toCreateMutation(buildExpense(group, { amount: 100 }))));
+  const rows = await server.queryRows('select id from notifications where user_id = $1 order by created_at desc', [
+    user.id,
+  ]);
+  const [newestId, ...olderIds] = rows.map(({ id }) => id);
+
+  await user.runCommand('notification.markRead', { ids: olderIds });
+
+  expect((await user.pullView()).get('notification', newestId)).toMatchObject({ read: false });
+});
