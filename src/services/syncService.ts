@@ -92,7 +92,7 @@ export class SyncService {
   }
 
   private async runCycle(): Promise<void> {
-    await this.replica.loadNewEntries();
+    await this.replica.reloadQueue();
     try {
       await this.pushQueue();
     } catch (error) {

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { parseJson } from '@/core/parseJson';
@@ -28,17 +29,24 @@ export class MutationQueue {
     this.prefix = `queue:${userId}:`;
   }
 
-  /** Reads the stored entries that this instance does not hold yet, and returns whether there were any. */
-  async loadNewEntries(): Promise<boolean> {
+  /**
+   * Reads the entries that another tab has added, forgets the refused ones that it has removed, and returns whether
+   * anything changed. A pending entry stays even if it is no longer stored, because sending it again is harmless.
+   */
+  async reloadEntries(): Promise<boolean> {
+    const storedKeys = new Set(await listKeys(this.storage, this.prefix));
+    const dismissed = [...this.entriesByKey].filter(([key, { refusal }]) => refusal && !storedKeys.has(key));
+    for (const [key] of dismissed) this.entriesByKey.delete(key);
+
     const previousCount = this.entriesByKey.size;
-    const newKeys = (await listKeys(this.storage, this.prefix)).filter((key) => !this.entriesByKey.has(key));
+    const newKeys = [...storedKeys].filter((key) => !this.entriesByKey.has(key));
     await Promise.all(
       newKeys.map(async (key) => {
         const entry = parseJson(queueEntrySchema, await this.storage.getItem(key));
         if (entry) this.entriesByKey.set(key, entry);
       })
     );
-    return this.entriesByKey.size > previousCount;
+    return dismissed.length > 0 || this.entriesByKey.size > previousCount;
   }
 
   listEntries(): QueueEntry[] {
@@ -57,6 +65,20 @@ export class MutationQueue {
     const key = this.prefix + entry.mutation.id;
     await this.storage.setItem(key, JSON.stringify(entry));
     this.entriesByKey.set(key, entry);
+  }
+
+  /** Forgets the entry instead if another tab has already retried or discarded it. */
+  async saveRefusal(mutationId: string, refusal: QueueEntry['refusal']): Promise<void> {
+    const key = this.prefix + mutationId;
+    const entry = this.entriesByKey.get(key);
+    if (!entry || (await this.storage.getItem(key)) === null) {
+      this.entriesByKey.delete(key);
+      return;
+    }
+    const refusedEntry = { ...entry, refusal };
+    this.entriesByKey.set(key, refusedEntry);
+    // If storage is full, the stored entry stays pending, and the server repeats its refusal after a restart.
+    await this.saveEntry(refusedEntry).catch(noop);
   }
 
   async removeEntries(mutationIds: readonly string[]): Promise<void> {

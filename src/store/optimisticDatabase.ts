@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { tryMutation } from '@/core/commands/executeMutation';
-import { ChangeSet, type StagedChange } from '@/core/records/changeSet';
+import { ChangeSet } from '@/core/records/changeSet';
 import { MemoryDatabase } from '@/core/records/memoryDatabase';
 import {
   getRecordDefinition,
@@ -20,9 +20,11 @@ export class OptimisticDatabase extends MemoryDatabase {
     return this.confirmedByKey.has(getRecordKey(type, id));
   }
 
-  applyOptimisticChanges(changes: readonly StagedChange[]): void {
-    for (const { type, id, previous } of changes) {
-      if (!this.isPending(type, id)) this.confirmedByKey.set(getRecordKey(type, id), { type, id, record: previous });
+  applyOptimisticChanges(changes: readonly RecordChange[]): void {
+    for (const { type, id } of changes) {
+      // Even an insert can have a confirmed record, if its edit is replayed after a pull that already contains it.
+      const record = this.view.get(type, id) ?? null;
+      if (!this.isPending(type, id)) this.confirmedByKey.set(getRecordKey(type, id), { type, id, record });
     }
     this.applyChanges(changes);
   }

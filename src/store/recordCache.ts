@@ -48,7 +48,6 @@ export class RecordCache {
   private shards: Shard[] = [];
   private readonly shardByRecordKey = new Map<string, Shard>();
   private readonly lastShardByType = new Map<RecordType, Shard>();
-  private lastManifestText: string | null = null;
   private readonly prefix: string;
   private readonly manifestKey: string;
 
@@ -64,9 +63,9 @@ export class RecordCache {
   /** Returns null if nothing is stored or any part is damaged, in which case the caller pulls from the start. */
   async load(): Promise<{ position: SyncPosition; changes: RecordChange[] } | null> {
     try {
-      this.lastManifestText = await this.storage.getItem(this.manifestKey);
-      if (this.lastManifestText === null) return null;
-      const { cursor, epoch, shards } = manifestSchema.parse(JSON.parse(this.lastManifestText));
+      const manifestText = await this.storage.getItem(this.manifestKey);
+      if (manifestText === null) return null;
+      const { cursor, epoch, shards } = manifestSchema.parse(JSON.parse(manifestText));
       for (const shard of await Promise.all(shards.map((entry) => this.readShard(entry)))) this.addShard(shard);
       const changes = this.shards.flatMap(({ type, records }) =>
         Array.from(records, ([id, record]) => ({ type, id, record }))
@@ -87,8 +86,7 @@ export class RecordCache {
   /** Throws if storage is full. The changes stay in memory, and a later save stores them. */
   async save(changes: readonly RecordChange[], position: SyncPosition): Promise<void> {
     for (const change of changes) this.applyChange(change);
-    // A different manifest means that another browser tab has replaced the shards.
-    if ((await this.storage.getItem(this.manifestKey)) !== this.lastManifestText) await this.forgetMissingShards();
+    await this.forgetMissingShards();
 
     this.shards = this.shards.filter((shard) => shard.records.size > 0);
     this.lastShardByType.clear();
@@ -97,9 +95,10 @@ export class RecordCache {
     for (const shard of this.shards) if (!shard.stored) await this.writeShard(shard);
 
     const shards = this.shards.map(({ type, records, stored }) => ({ type, count: records.size, ...stored }));
-    const manifestText = JSON.stringify({ formatVersion: FORMAT_VERSION, ...position, shards });
-    await this.storage.setItem(this.manifestKey, manifestText);
-    this.lastManifestText = manifestText;
+    await this.storage.setItem(
+      this.manifestKey,
+      JSON.stringify({ formatVersion: FORMAT_VERSION, ...position, shards })
+    );
 
     const usedKeys = new Set([this.manifestKey, ...shards.map(({ key }) => key)]);
     await removeKeys(
@@ -114,6 +113,7 @@ export class RecordCache {
     await removeKeys(this.storage, await listKeys(this.storage, this.prefix));
   }
 
+  /** Another browser tab removes this tab's shards when it saves or drops its own. */
   private async forgetMissingShards(): Promise<void> {
     const storedKeys = new Set(await listKeys(this.storage, this.prefix));
     for (const shard of this.shards) if (shard.stored && !storedKeys.has(shard.stored.key)) shard.stored = null;

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { executeMutation } from '@/core/commands/executeMutation';
 import type { CommandCall } from '@/core/commands/registry';
+import { deriveId } from '@/core/ids';
 import { ChangeSet } from '@/core/records/changeSet';
 import { isRecordType, type RecordChange } from '@/core/records/registry';
 import type { Mutation, MutationResult } from '@/core/sync/protocol';
@@ -10,6 +11,9 @@ import type { KeyValueStorage } from './keyValueStorage';
 import { MutationQueue, QUEUE_FORMAT_VERSION, type QueueEntry } from './mutationQueue';
 import { OptimisticDatabase } from './optimisticDatabase';
 import { RecordCache, type SyncPosition } from './recordCache';
+
+/** The number of empty pulls between attempts to store a dropped cache. It amounts to about a minute. */
+const CACHE_RETRY_PULL_COUNT = 12;
 
 export interface ReplicaOptions {
   userId: string;
@@ -43,6 +47,7 @@ export class Replica {
   private readonly mutex = new Mutex();
   /** Accepted by the server but not yet contained in a pull. */
   private readonly acceptedIds = new Set<string>();
+  private emptyPullCount = 0;
 
   constructor(private readonly options: ReplicaOptions) {
     this.queue = new MutationQueue(options.storage, options.userId);
@@ -51,16 +56,16 @@ export class Replica {
 
   load(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const [cached] = await Promise.all([this.cache.load(), this.queue.loadNewEntries()]);
+      const [cached] = await Promise.all([this.cache.load(), this.queue.reloadEntries()]);
       this.position = cached?.position ?? null;
       await this.rebase(cached?.changes);
     });
   }
 
-  /** Picks up the edits that another browser tab has queued. */
-  loadNewEntries(): Promise<void> {
+  /** Picks up the edits that another browser tab has queued, retried or discarded. */
+  reloadQueue(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (await this.queue.loadNewEntries()) await this.rebase();
+      if (await this.queue.reloadEntries()) await this.rebase();
     });
   }
 
@@ -79,9 +84,9 @@ export class Replica {
       }
       try {
         for (const entry of entries) await this.saveEntry(entry);
-      } catch (cause) {
+      } catch (error) {
         await this.queue.removeEntries(entries.map(({ mutation }) => mutation.id));
-        throw new StorageFullError('the mutation queue could not be written', { cause });
+        throw error;
       }
       this.database.applyOptimisticChanges(records.listChanges());
       this.publishState();
@@ -100,10 +105,7 @@ export class Replica {
     return this.mutex.runExclusive(async () => {
       const refusals = results.filter(({ status }) => status >= 400);
       for (const { id, status } of results) if (status < 400) this.acceptedIds.add(id);
-      for (const { id, status, message = '' } of refusals) {
-        const entry = this.queue.findEntry(id);
-        if (entry) await this.saveEntry({ ...entry, refusal: { status, message } });
-      }
+      for (const { id, status, message = '' } of refusals) await this.queue.saveRefusal(id, { status, message });
       if (refusals.length > 0) await this.rebase();
     });
   }
@@ -113,7 +115,12 @@ export class Replica {
     return this.mutex.runExclusive(async () => {
       // A restored database may have lost accepted mutations, so they are sent again.
       if (this.position && this.position.epoch !== position.epoch) this.acceptedIds.clear();
-      if (!isFull && pulled.length === 0 && this.acceptedIds.size === 0) return;
+      if (!isFull && pulled.length === 0 && this.acceptedIds.size === 0) {
+        this.emptyPullCount += 1;
+        const isRetryDue = this.emptyPullCount % CACHE_RETRY_PULL_COUNT === 0;
+        if (isRetryDue && this.state.getState().isStorageFull) await this.saveCache([], position);
+        return;
+      }
 
       const changes = pulled.filter(({ type }) => isRecordType(type));
       const remainingEntries = this.queue
@@ -129,10 +136,7 @@ export class Replica {
       this.publishState();
 
       if (isFull) this.cache.reset();
-      await this.cache.save(changes.concat(evictions), position).then(
-        () => this.state.setState({ isStorageFull: false }),
-        () => this.dropCache()
-      );
+      await this.saveCache(changes.concat(evictions), position);
       // Removed only now, so that after a crash an edit is in the queue or in the cache.
       await this.queue.removeEntries([...this.acceptedIds]);
       this.acceptedIds.clear();
@@ -144,10 +148,11 @@ export class Replica {
     return this.mutex.runExclusive(async () => {
       const entry = this.queue.findEntry(mutationId);
       if (!entry?.refusal) return;
-      // The server would repeat a stored refusal, so that needs a new id. After a server error the mutation may have
-      // been applied, and only its own id prevents a duplicate.
+      // The server would repeat a stored refusal, so that needs a new id. The id is derived, so a retry repeated in
+      // another tab or after a crash applies once. After a server error the mutation may have been applied, and only
+      // its own id prevents a duplicate.
       const keepsId = entry.refusal.status >= 500;
-      const id = keepsId ? mutationId : this.options.createId();
+      const id = keepsId ? mutationId : deriveId(mutationId, 'retry');
       await this.saveEntry({ ...entry, mutation: { ...entry.mutation, id }, refusal: null });
       if (!keepsId) await this.queue.removeEntries([mutationId]);
       await this.rebase();
@@ -175,8 +180,17 @@ export class Replica {
       await this.queue.saveEntry(entry);
     } catch {
       await this.dropCache();
-      await this.queue.saveEntry(entry);
+      await this.queue.saveEntry(entry).catch((cause: unknown) => {
+        throw new StorageFullError('the mutation queue could not be written', { cause });
+      });
     }
+  }
+
+  private saveCache(changes: readonly RecordChange[], position: SyncPosition): Promise<void> {
+    return this.cache.save(changes, position).then(
+      () => this.state.setState({ isStorageFull: false }),
+      () => this.dropCache()
+    );
   }
 
   private async dropCache(): Promise<void> {
