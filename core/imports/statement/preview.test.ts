@@ -119,6 +119,10 @@ describe('questions', () => {
     ['every amount is positive', buildStatementCsv('2026-01-15,Fuel,36.33')],
     ['most amounts are positive', buildStatementCsv('2026-01-15,A,1', '2026-01-15,B,2', '2026-01-16,C,-3')],
     ['a payment receipt is negative', buildStatementCsv('2026-01-15,A,1', '2026-01-16,PAYMENT - THANK YOU,-3')],
+    [
+      'the second of two unnamed columns is fuller',
+      '2026-01-15,A,9.00,\n'.repeat(2) + '2026-01-16,B,,1.00\n'.repeat(3),
+    ],
     ['a purchase is positive', 'Date,Payee,Type,Amount\n2026-01-15,A,Purchase,1\n2026-01-16,B,Payment,-3'],
   ])('asks for the sign if %s', (_, csv) => {
     expect(listQuestionFields(previewCsv(csv))).toEqual(['invertsSign']);

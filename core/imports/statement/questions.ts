@@ -52,10 +52,17 @@ function isDirectionExplicit({ header, bodyRows }: StatementLayout, mapping: Sta
 }
 
 /** Most rows of a statement are money out, so two thirds of money in is suspect. So is a row that says otherwise. */
-function looksInverted({ bodyRows }: StatementLayout, rows: readonly StatementRow[]): boolean {
+function looksInverted(
+  { bodyRows }: StatementLayout,
+  mapping: StatementMapping,
+  rows: readonly StatementRow[]
+): boolean {
   const incomingLines = new Set(rows.filter(({ amount }) => amount > 0).map(({ line }) => line));
   const isPurchaseWord = (cell: string): boolean => cell.length > 2 && readDirection(cell) === 'out';
+  // Only custom puts debits before credits in two unnamed columns, so a simple majority is enough there.
+  const hasDoubtfulColumnOrder = mapping.amountColumn === null && incomingLines.size * 2 > rows.length;
   return (
+    hasDoubtfulColumnOrder ||
     incomingLines.size * 3 >= rows.length * 2 ||
     rows.some(({ amount, description }) => amount < 0 && isPaymentReceipt(description)) ||
     bodyRows.some(({ line, cells }) => incomingLines.has(line) && cells.some(isPurchaseWord))
@@ -70,7 +77,7 @@ export function findSignQuestion(
   currency: string
 ): StatementQuestion | undefined {
   const example = rows.find(({ amount }) => amount > 0);
-  if (!example || isDirectionExplicit(layout, mapping) || !looksInverted(layout, rows)) return undefined;
+  if (!example || isDirectionExplicit(layout, mapping) || !looksInverted(layout, mapping, rows)) return undefined;
 
   const description = truncateText(example.description, MAX_QUOTED_LENGTH);
   const subject = description ? `“${description}”` : `line ${example.line}`;
