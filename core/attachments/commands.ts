@@ -11,7 +11,7 @@ import { canSeeRecord } from '@/core/sync/audience';
 import { requireTeamAccess } from '@/core/teams/access';
 import { assertAttachableSize, assertAttachableType, toSafeFileName } from './fileTypes';
 import { canDeleteAttachment, getRoleToAttach } from './permissions';
-import { getParentRecordType, type Attachment, type AttachmentParent } from './records';
+import { getParentRecordType, hasParent, type Attachment, type AttachmentParent } from './records';
 
 type NewAttachment = AttachmentParent & Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'>;
 
@@ -30,7 +30,7 @@ async function requireVisibleParent(
 export async function addAttachment(context: CommandContext, file: NewAttachment): Promise<Attachment> {
   const parent = await requireVisibleParent(context, file);
   const existing = await context.records.get('attachment', file.id);
-  if (existing?.parentId === file.parentId && existing.uploadedBy === context.actorId) return existing;
+  if (existing?.uploadedBy === context.actorId && hasParent(existing, file)) return existing;
 
   const scope = getRecordScope(parent.type, parent.record);
   if (scope.kind === 'team') await requireTeamAccess(context, scope.id, getRoleToAttach(file.parentType));
@@ -47,9 +47,9 @@ export async function addAttachment(context: CommandContext, file: NewAttachment
 }
 
 /** Deletes the attachments of a parent that is being deleted. The caller checks permission. */
-export async function deleteAttachments(context: CommandContext, parentId: string): Promise<void> {
-  for (const attachment of await context.records.list('attachment', 'parentId', parentId)) {
-    deleteRecord(context, 'attachment', attachment);
+export async function deleteAttachments(context: CommandContext, parent: AttachmentParent): Promise<void> {
+  for (const attachment of await context.records.list('attachment', 'parentId', parent.parentId)) {
+    if (hasParent(attachment, parent)) deleteRecord(context, 'attachment', attachment);
   }
 }
 

@@ -22,6 +22,11 @@ export const attachmentSchema = baseRecordSchema.extend({
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentParent = Pick<Attachment, 'parentType' | 'parentId'>;
 
+/** Compares the type too: clients choose ids, so a record of another type and owner can have the same id. */
+export function hasParent(file: AttachmentParent, { parentType, parentId }: AttachmentParent): boolean {
+  return file.parentType === parentType && file.parentId === parentId;
+}
+
 /** The API calls a `settlement` record a "payment". Every other parent type is named after its record type. */
 export function getParentRecordType(parentType: AttachmentParentType): string {
   return parentType === 'payment' ? 'settlement' : parentType;

@@ -93,7 +93,7 @@ export const businessExpenseCommands = {
       const expense = await requireRecord(context, 'businessExpense', id);
       const { actor } = await requireBusinessAccess(context, expense.teamId, 'member');
       assertAllowed(canDeleteExpense(actor, expense));
-      await deleteAttachments(context, id);
+      await deleteAttachments(context, { parentType: 'businessExpense', parentId: id });
       deleteRecord(context, 'businessExpense', expense);
     },
   }),

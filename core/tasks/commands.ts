@@ -147,8 +147,10 @@ async function deleteTask(context: CommandContext, { id }: z.output<typeof idInp
   const { records } = context;
   for (const item of await records.list('checklistItem', 'taskId', id)) deleteRecord(context, 'checklistItem', item);
   for (const comment of await records.list('comment', 'taskId', id)) deleteRecord(context, 'comment', comment);
-  for (const activity of await records.list('activity', 'entityId', id)) deleteRecord(context, 'activity', activity);
-  await deleteAttachments(context, id);
+  for (const activity of await records.list('activity', 'entityId', id)) {
+    if (activity.entityType === 'task') deleteRecord(context, 'activity', activity);
+  }
+  await deleteAttachments(context, { parentType: 'task', parentId: id });
   deleteRecord(context, 'task', task);
 }
 

@@ -2,6 +2,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { assertAllowed } from '@/core/commands/refusal';
 import { idSchema } from '@/core/records/fields';
+import { RECORD_TYPES } from '@/core/records/registry';
 import { canSeeRecord } from '@/core/sync/audience';
 import { HISTORY_PAGE_SIZE, historyCursorSchema, type HistoryCursor } from '@/core/sync/protocol';
 import type { Api, ServerContext } from '@/server/context';
@@ -13,7 +14,7 @@ import { notifications } from '@/server/db/schema/notifications';
 export function registerHistoryRoutes(api: Api, { database }: ServerContext): void {
   async function selectPageIds(
     table: typeof activities | typeof notifications,
-    filter: SQL,
+    filter: SQL | undefined,
     { beforeTime, beforeId }: HistoryCursor
   ): Promise<string[]> {
     const isBeforeCursor =
@@ -32,15 +33,20 @@ export function registerHistoryRoutes(api: Api, { database }: ServerContext): vo
     {
       schema: {
         summary: 'List the history of a record, newest first',
-        querystring: z.object({ ...historyCursorSchema.shape, entityId: idSchema }),
+        querystring: z.object({
+          ...historyCursorSchema.shape,
+          entityId: idSchema,
+          entityType: z.enum(RECORD_TYPES).optional(),
+        }),
       },
     },
     async ({ identity, query }) => {
       const reader = createRecordReader(database.$client);
-      const page = await reader.getMany(
-        'activity',
-        await selectPageIds(activities, eq(activities.entityId, query.entityId), query)
+      const isOfEntity = and(
+        eq(activities.entityId, query.entityId),
+        query.entityType && eq(activities.entityType, query.entityType)
       );
+      const page = await reader.getMany('activity', await selectPageIds(activities, isOfEntity, query));
       const records = [];
       for (const activity of page)
         if (await canSeeRecord(reader, identity.userId, 'activity', activity)) records.push(activity);

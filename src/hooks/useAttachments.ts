@@ -4,7 +4,12 @@ import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { useStore } from 'zustand';
 import { canDeleteAttachment } from '@/core/attachments/permissions';
-import type { Attachment, AttachmentParentType } from '@/core/attachments/records';
+import {
+  hasParent,
+  type Attachment,
+  type AttachmentParent,
+  type AttachmentParentType,
+} from '@/core/attachments/records';
 import { readFileBytes, shareFile } from '@/src/services/files';
 import type { Upload } from '@/src/store/uploadQueue';
 import type { DraftFile } from '@/src/validation/attachments';
@@ -20,7 +25,7 @@ export type { Upload };
 export type ViewableFile = Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'> & { uri?: string };
 
 /** A file of a saved record. */
-export interface AttachedFile extends ViewableFile, Pick<Upload, 'parentId' | 'refusalMessage'> {
+export interface AttachedFile extends ViewableFile, AttachmentParent, Pick<Upload, 'refusalMessage'> {
   status: 'stored' | 'waiting' | 'refused';
   canRemove: boolean;
 }
@@ -35,22 +40,22 @@ function useQueuedFiles(): AttachedFile[] {
 }
 
 /** The stored files of a record, oldest first, followed by those that have not reached the server. */
-export function useAttachedFiles(parentId: string): AttachedFile[] {
+export function useAttachedFiles(parent: AttachmentParent): AttachedFile[] {
   const userId = useUserId();
   const view = useRecordView('attachment', 'membership', 'debt');
-  const queuedFiles = useQueuedFiles().filter((file) => file.parentId === parentId);
-  const storedFiles = sortBy(view.list('attachment', 'parentId', parentId), 'createdAt').map(
+  const queuedFiles = useQueuedFiles();
+  const storedFiles = sortBy(view.list('attachment', 'parentId', parent.parentId), 'createdAt').map(
     (attachment): AttachedFile => {
       const member = view.list('membership', 'userId', userId).find(({ teamId }) => teamId === attachment.teamId);
       const canRemove = canDeleteAttachment(attachment, { userId, member, debt: view.get('debt', attachment.debtId) });
       return { ...attachment, status: 'stored', refusalMessage: null, canRemove };
     }
   );
-  return unionBy(storedFiles, queuedFiles, 'id');
+  return unionBy(storedFiles, queuedFiles, 'id').filter((file) => hasParent(file, parent));
 }
 
-export function useAttachmentCount(parentId: string): number {
-  return useAttachedFiles(parentId).length;
+export function useAttachmentCount(parent: AttachmentParent): number {
+  return useAttachedFiles(parent).length;
 }
 
 export function useRefusedUploads(): AttachedFile[] {

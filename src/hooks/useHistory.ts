@@ -3,6 +3,7 @@ import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import type { Activity } from '@/core/activity/records';
 import type { BaseRecord } from '@/core/records/fields';
+import type { RecordType } from '@/core/records/registry';
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from '@/core/sync/protocol';
 import { useRecordView } from './useRecordView';
 import { useUserRuntime } from './useRuntime';
@@ -38,7 +39,8 @@ export function usePagedHistory<Entry extends BaseRecord>(
   };
 }
 
-export function useActivityHistory(entityId: string): History<Activity> {
+export function useActivityHistory(entityType: RecordType, entityId: string): History<Activity> {
   const view = useRecordView('activity');
-  return usePagedHistory('/activity', { entityId }, view.list('activity', 'entityId', entityId));
+  const localEntries = view.list('activity', 'entityId', entityId).filter((entry) => entry.entityType === entityType);
+  return usePagedHistory('/activity', { entityType, entityId }, localEntries);
 }

@@ -1,6 +1,5 @@
 import partition from 'lodash/partition';
 import { logActivity } from '@/core/activity/logActivity';
-import { deleteAttachments } from '@/core/attachments/commands';
 import type { CommandContext } from '@/core/commands/context';
 import { deleteRecord, updateRecord } from '@/core/commands/write';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
@@ -34,7 +33,7 @@ async function deleteUnchangedEntries(
   for (const payment of payments) deleteRecord(context, 'settlement', payment);
 
   const deletedIds = new Set([...expenses, ...payments].map(({ id }) => id));
-  for (const id of attachedIds) if (deletedIds.has(id)) await deleteAttachments(context, id);
+  for (const file of attachments) if (deletedIds.has(file.parentId)) deleteRecord(context, 'attachment', file);
   return { keptCount: keptExpenses.length + keptPayments.length, deletedIds };
 }
 

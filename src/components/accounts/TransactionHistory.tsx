@@ -45,6 +45,7 @@ export function TransactionHistory({
 
   return (
     <HistorySection
+      entityType="transaction"
       entityId={transaction.id}
       describeActivity={describeActivity}
       creation={{ text: describeCreation(transaction), timestamp: transaction.createdAt }}

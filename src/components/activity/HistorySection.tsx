@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/core/activity/records';
+import type { RecordType } from '@/core/records/registry';
 import { Icon, Inline, LinkButton, RowGroup, Section, Stack, Text } from '@/src/components/ui';
 import { useActivityHistory } from '@/src/hooks/useHistory';
 import { useTeam } from '@/src/hooks/useTeam';
@@ -27,6 +28,7 @@ function HistoryLine({ text, timestamp, isConflict }: HistoryLineProps): ReactNo
 }
 
 interface HistorySectionProps {
+  entityType: RecordType;
   entityId: string;
   /** Returns the entry as a sentence. Not called for the attachment entries of a team's record. */
   describeActivity: (activity: Activity) => string;
@@ -35,9 +37,9 @@ interface HistorySectionProps {
 }
 
 /** Who changed what in a record, newest first. */
-export function HistorySection({ entityId, describeActivity, creation }: HistorySectionProps): ReactNode {
+export function HistorySection({ entityType, entityId, describeActivity, creation }: HistorySectionProps): ReactNode {
   const { t } = useTranslation(['activity', 'common']);
-  const { entries, loadOlder } = useActivityHistory(entityId);
+  const { entries, loadOlder } = useActivityHistory(entityType, entityId);
   const team = useTeam(entries[0]?.teamId);
   if (entries.length === 0 && !creation) return null;
 

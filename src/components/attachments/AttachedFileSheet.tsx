@@ -5,7 +5,7 @@ import { useAttachedFiles, useUploads, type AttachedFile } from '@/src/hooks/use
 import { hideToast } from '@/src/hooks/useToast';
 import { FileViewerSheet } from './FileViewerSheet';
 
-type FileReference = Pick<AttachedFile, 'id' | 'parentId'>;
+type FileReference = Pick<AttachedFile, 'id' | 'parentType' | 'parentId'>;
 
 function UploadStatusNotice({ file }: { file: AttachedFile }): ReactNode {
   const { t } = useTranslation(['attachments', 'common']);
@@ -20,11 +20,11 @@ function UploadStatusNotice({ file }: { file: AttachedFile }): ReactNode {
   );
 }
 
-function AttachedFileSheet({ id, parentId, canEdit }: FileReference & { canEdit: boolean }): ReactNode {
+function AttachedFileSheet({ id, parentType, parentId, canEdit }: FileReference & { canEdit: boolean }): ReactNode {
   const { t } = useTranslation(['attachments', 'common']);
   const { close } = useOverlay();
   const { removeFile } = useUploads();
-  const file = useAttachedFiles(parentId).find((candidate) => candidate.id === id);
+  const file = useAttachedFiles({ parentType, parentId }).find((candidate) => candidate.id === id);
   const isRemoved = file === undefined;
 
   useEffect(() => {
@@ -64,8 +64,8 @@ function AttachedFileSheet({ id, parentId, canEdit }: FileReference & { canEdit:
 }
 
 /** Opens the viewer. Without `canEdit`, only a file that has not reached the server can be removed. */
-export function showAttachedFile({ id, parentId }: FileReference, { canEdit = false } = {}): Promise<void> {
+export function showAttachedFile({ id, parentType, parentId }: FileReference, { canEdit = false } = {}): Promise<void> {
   // The toast of a refusal would cover the sheet's title row.
   hideToast();
-  return showOverlay(<AttachedFileSheet id={id} parentId={parentId} canEdit={canEdit} />);
+  return showOverlay(<AttachedFileSheet id={id} parentType={parentType} parentId={parentId} canEdit={canEdit} />);
 }

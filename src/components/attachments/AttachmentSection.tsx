@@ -37,7 +37,7 @@ interface AttachmentSectionProps extends AttachmentParent {
 export function AttachmentSection({ parentType, parentId, title, canEdit }: AttachmentSectionProps): ReactNode {
   const { t } = useTranslation('attachments');
   const { queueUploads } = useUploads();
-  const files = useAttachedFiles(parentId);
+  const files = useAttachedFiles({ parentType, parentId });
   if (files.length === 0 && !canEdit) return null;
 
   const waitingCount = files.filter(({ status }) => status === 'waiting').length;

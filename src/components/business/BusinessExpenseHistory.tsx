@@ -62,6 +62,7 @@ export function BusinessExpenseHistory({
   const categories = useCategoryList(expense.teamId);
   return (
     <HistorySection
+      entityType="businessExpense"
       entityId={expense.id}
       describeActivity={(activity) => describeActivity(activity, details, [...projects, ...categories])}
       creation={{

@@ -34,6 +34,7 @@ export function DebtHistory({ details }: { details: DebtDetails }): ReactNode {
   const creatorName = isCreator(debt, userId) ? t('common:you') : otherPartyName;
   return (
     <HistorySection
+      entityType="debt"
       entityId={debt.id}
       describeActivity={describeActivity}
       creation={{ text: t('history.created', { name: creatorName }), timestamp: debt.createdAt }}

@@ -14,7 +14,7 @@ function DebtPaymentRow({ details, payment }: { details: DebtDetails; payment: D
   const { tryCommand } = useCommand();
   const { debt, userId, otherPartyName } = details;
   const amount = formatMoney(payment.amount, debt.currency);
-  const hasProof = useAttachedFiles(debt.id).some(({ id }) => id === payment.proofId);
+  const hasProof = useAttachedFiles({ parentType: 'debt', parentId: debt.id }).some(({ id }) => id === payment.proofId);
 
   async function removePayment(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -63,6 +63,7 @@ export function ExpenseHistory({ expense, group }: { expense: Expense; group: Te
   const categories = useCategoryList(group.team.id);
   return (
     <HistorySection
+      entityType="expense"
       entityId={expense.id}
       describeActivity={(activity) => describeActivity(activity, group, categories)}
       creation={{ text: describeCreation(expense, group), timestamp: expense.createdAt }}

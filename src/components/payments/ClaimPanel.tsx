@@ -26,7 +26,7 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
   const isDuplicate = useIsProbableDuplicate(claim);
   const confirmClaim = useConfirmClaim(claim);
   const { id } = claim;
-  const hasProof = useAttachmentCount(id) > 0;
+  const hasProof = useAttachmentCount({ parentType: 'payment', parentId: id }) > 0;
   const amount = formatMoney(claim.amount, group.team.currency);
   const canDecide = !group.team.archived && canDecidePayment(group, claim);
   const canWithdraw = !group.team.archived && canWithdrawPayment(group, claim);

@@ -14,7 +14,7 @@ import { formatMoney, joinDetails } from '@/src/utils/format';
 export function ClaimToDecideRow({ group, claim }: { group: TeamDetails; claim: Settlement }): ReactNode {
   const { t } = useTranslation('balances');
   const confirmClaim = useConfirmClaim(claim);
-  const hasProof = useAttachmentCount(claim.id) > 0;
+  const hasProof = useAttachmentCount({ parentType: 'payment', parentId: claim.id }) > 0;
   const { openScreen } = useAppNavigation();
   const isDuplicate = useIsProbableDuplicate(claim);
   const title = t('claim.sent', {

@@ -76,6 +76,7 @@ export function PaymentDetails({ payment, group }: { payment: Settlement; group:
         canEdit={!group.team.archived && hasRole(group.actor, getRoleToAttach('payment'))}
       />
       <HistorySection
+        entityType="settlement"
         entityId={id}
         describeActivity={describeActivity}
         creation={{

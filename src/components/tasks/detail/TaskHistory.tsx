@@ -8,6 +8,7 @@ export function TaskHistory({ task, board }: TaskProps): ReactNode {
   const { t } = useTranslation('tasks');
   return (
     <HistorySection
+      entityType="task"
       entityId={task.id}
       describeActivity={(activity) => describeTaskActivity(activity, board)}
       creation={{
