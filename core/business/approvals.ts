@@ -7,7 +7,7 @@ import { requireRecord, updateRecord } from '@/core/commands/write';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { idInputSchema, idSchema } from '@/core/records/fields';
 import { rejectionNoteSchema } from '@/core/tasks/records';
-import { listUserIds, type TeamAccess } from '@/core/teams/access';
+import { isCurrentMember, listUserIds, requireMember, type TeamAccess } from '@/core/teams/access';
 import { listManagerUserIds, requireBusinessAccess } from './access';
 import { sendBudgetAlert } from './budgetAlerts';
 import { countsTowardBudget } from './budgets';
@@ -46,7 +46,9 @@ export async function announceApprovalStatus(
     await notifyUsers(context, listManagerUserIds(access), { type: 'approvalRequested', ...content });
   } else if (approvalStatus !== 'none') {
     const type = approvalStatus === 'approved' ? 'approvalGranted' : 'approvalRejected';
-    await notifyUsers(context, listUserIds(access, [createdBy, payerId]), { type, ...content });
+    // A former member no longer sees the expense.
+    const memberIds = [createdBy, payerId].filter((memberId) => isCurrentMember(requireMember(access, memberId)));
+    await notifyUsers(context, listUserIds(access, memberIds), { type, ...content });
   }
 
   if (!countsTowardBudget(expense)) return;

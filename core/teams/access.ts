@@ -3,7 +3,7 @@ import type { CommandContext } from '@/core/commands/context';
 import { assertAllowed, Refusal } from '@/core/commands/refusal';
 import type { Membership, Role, Team } from './records';
 
-/** `former` is satisfied by members who can write and by former members, who can still settle up. */
+/** `former` is satisfied by current and former members, who can still settle up, but never by a viewer. */
 export type RequiredRole = Role | 'former';
 
 export interface TeamAccess {
@@ -23,7 +23,7 @@ export function isCurrentMember(member: Membership): boolean {
 /** The one role check, used by commands to refuse and by screens to hide controls. */
 export function hasRole(member: Membership | undefined, requiredRole: RequiredRole): boolean {
   if (!member) return false;
-  if (requiredRole === 'former') return !isCurrentMember(member) || hasRole(member, 'member');
+  if (requiredRole === 'former') return ROLE_RANKS[member.role] >= ROLE_RANKS.member;
   return isCurrentMember(member) && ROLE_RANKS[member.role] >= ROLE_RANKS[requiredRole];
 }
 

@@ -13,6 +13,7 @@ import { getTeamTarget } from './notificationTarget';
 import { teamKindSchema, type Membership } from './records';
 
 export const INVITE_LIFETIME_DAYS = 7;
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 export const INVITE_CODE_LENGTH = 10;
 /** The path of the Join screen, which an invitation link opens. */
 export const INVITE_LINK_PATH = 'groups/join';
@@ -49,9 +50,13 @@ export async function openInvite(
   updateRecord(context, 'membership', member, {
     status: isCurrentMember(member) ? 'invited' : 'removed',
     invitedEmail: email,
-    inviteExpiresAt: context.now + INVITE_LIFETIME_DAYS * DAY_MS,
+    inviteExpiresAt: context.now + INVITE_LIFETIME_MS,
   });
   return access;
+}
+
+function getInviteIssueTime({ inviteExpiresAt }: Membership): number {
+  return (inviteExpiresAt ?? 0) - INVITE_LIFETIME_MS;
 }
 
 async function requireInvitedMember(context: CommandContext, memberId: string | undefined): Promise<Membership> {
@@ -89,6 +94,10 @@ export async function acceptInvite(context: CommandContext, memberId: string | u
   if (joining.userId === user.id && isCurrentMember(joining)) throw new Refusal(409, 'You are already a member');
   if (invited.userId && invited.userId !== user.id) throw new Refusal(403, 'This invitation is for another account');
   if (joining.id !== invited.id) {
+    // Otherwise a manager could keep a code and use it to undo their own removal.
+    if (getInviteIssueTime(invited) <= (joining.removedAt ?? 0)) {
+      throw new Refusal(403, 'This invitation is from before you left. Ask for a new one.');
+    }
     if (await hasMoneyHistory(context, invited)) {
       throw new Refusal(409, 'You were a member before. Ask to be invited from the list of former members.');
     }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createGroup } from '@/test/support/groups';
 import { startTestServer } from '@/test/support/testServer';
 
@@ -56,6 +57,16 @@ test('an expired code is refused', async () => {
 
 test('a member cannot take a second membership', async () => {
   expect(await acceptCode(ana, await issueCode())).toBe(409);
+});
+
+test('a removed member cannot rejoin with a code that was issued before the removal', async () => {
+  await acceptCode(ben, await issueCode());
+  const spareMember = { id: randomUUID(), teamId: group.id, name: 'Spare', role: 'manager' };
+  await ana.runCommand('membership.create', spareMember);
+  const { code } = await ana.requestJson('/invites', { memberId: spareMember.id });
+  await ana.runCommand('membership.remove', { id: memberId });
+
+  expect(await acceptCode(ben, code)).toBe(403);
 });
 
 test('a code is never synced', async () => {
