@@ -50,8 +50,8 @@ const recurrenceSchema = baseRecordSchema.extend({
   /** Every date is counted from this one, so a short month does not shift the later dates. */
   anchorDate: dateSchema,
   lastPostedDate: dateSchema,
-  /** Always after `lastPostedDate`. */
-  nextDate: dateSchema,
+  /** Always after `lastPostedDate`, so it can be later than any date that a user may enter. */
+  nextDate: z.iso.date(),
   /** Why the entry for `nextDate` was refused, in the user's words. Nothing is posted while this is set. */
   pauseReason: z.string().nullable(),
 });

@@ -9,7 +9,12 @@ import { idInputSchema, idSchema } from '@/core/records/fields';
 import { requireTaskAccess } from './access';
 import { checklistTextSchema, TASK_LIMITS, type ChecklistItem, type Task } from './records';
 
-export const newChecklistItemSchema = z.strictObject({ id: idSchema, text: checklistTextSchema });
+const ITEM_LIMIT_MESSAGE = `A checklist can have at most ${TASK_LIMITS.checklistItemCount} items`;
+
+const newChecklistItemSchema = z.strictObject({ id: idSchema, text: checklistTextSchema });
+export const newChecklistSchema = z
+  .array(newChecklistItemSchema)
+  .max(TASK_LIMITS.checklistItemCount, ITEM_LIMIT_MESSAGE);
 
 /** Adds `items` to the end of the checklist of `task`. The caller checks permission. */
 export async function appendChecklistItems(
@@ -19,7 +24,7 @@ export async function appendChecklistItems(
 ): Promise<void> {
   const existingItems = await context.records.list('checklistItem', 'taskId', task.id);
   if (existingItems.length + items.length > TASK_LIMITS.checklistItemCount) {
-    throw new Refusal(422, `A checklist can have at most ${TASK_LIMITS.checklistItemCount} items`);
+    throw new Refusal(422, ITEM_LIMIT_MESSAGE);
   }
   const firstOrder = Math.max(-1, ...existingItems.map(({ order }) => order)) + 1;
   await insertRecords(

@@ -18,7 +18,7 @@ import {
 } from './access';
 import { approvalCommands } from './approval';
 import { getFirstColumn, getLastColumn } from './boards';
-import { appendChecklistItems, checklistCommands, newChecklistItemSchema } from './checklist';
+import { appendChecklistItems, checklistCommands, newChecklistSchema } from './checklist';
 import { commentCommands } from './comments';
 import { notifyMembers } from './notifyMembers';
 import {
@@ -45,7 +45,7 @@ const createTaskInputSchema = z.strictObject({
   assigneeIds: assigneeIdsSchema.default([]),
   dueAt: dateSchema.nullable().default(null),
   remindAt: timestampSchema.nullable().default(null),
-  checklist: z.array(newChecklistItemSchema).default([]),
+  checklist: newChecklistSchema.default([]),
 });
 
 const updateTaskInputSchema = z.strictObject({

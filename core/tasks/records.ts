@@ -22,12 +22,12 @@ export const taskTitleSchema = createTextSchema(LIMITS.titleLength).min(1, 'Ente
 export const taskDescriptionSchema = createTextSchema(LIMITS.descriptionLength);
 export const taskLabelsSchema = z
   .array(createTextSchema(TASK_LIMITS.labelLength).min(1, 'Enter a label'))
-  .overwrite((labels) => [...new Set(labels)])
-  .max(TASK_LIMITS.labelCount, `Use at most ${TASK_LIMITS.labelCount} labels`);
+  .max(TASK_LIMITS.labelCount, `Use at most ${TASK_LIMITS.labelCount} labels`)
+  .overwrite((labels) => [...new Set(labels)]);
 export const assigneeIdsSchema = z
   .array(idSchema)
-  .overwrite((ids) => [...new Set(ids)])
-  .max(LIMITS.memberCount);
+  .max(LIMITS.memberCount)
+  .overwrite((ids) => [...new Set(ids)]);
 export const checklistTextSchema = createTextSchema(LIMITS.titleLength).min(1, 'Enter the item');
 export const commentBodySchema = noteSchema.min(1, 'Write a comment');
 export const rejectionNoteSchema = noteSchema.min(1, 'Say what needs to change');

@@ -7,6 +7,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '@/package.json';
 import type { Api } from '@/server/context';
+import { assertBoundedKeyCounts } from './bodyShape';
 import { sendError } from './errors';
 
 const PREFLIGHT_CACHE_SECONDS = 86_400;
@@ -15,6 +16,7 @@ export async function registerPlugins(api: Api): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(sendError);
+  api.addHook('preValidation', async ({ body }) => assertBoundedKeyCounts(body));
 
   await api.register(helmet, {
     contentSecurityPolicy: {

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '@/core/commands/refusal';
+import { formatByteCount } from './errors';
 
 export interface UploadedFile {
   bytes: Buffer;
@@ -17,11 +18,12 @@ export async function readUploadedFile(request: FastifyRequest, maxBytes: number
   try {
     for await (const part of request.parts({ limits: { fileSize: maxBytes, files: 1, fields: MAX_FIELD_COUNT } })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = { bytes: await part.toBuffer(), fileName: part.filename };
+      // Despite its declared type, `filename` is undefined for an unnamed application/octet-stream part.
+      else file = { bytes: await part.toBuffer(), fileName: part.filename ?? '' };
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal(413, `This file is larger than ${maxBytes / 1024 / 1024} MB`);
+      throw new Refusal(413, `This file is larger than ${formatByteCount(maxBytes)}`);
     }
     throw new Refusal(400, 'The request must be multipart/form-data with one file');
   }

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 import { logActivity } from '@/core/activity/logActivity';
 import { computeGreedyPlan } from '@/core/balances/plan';
 import type { CommandContext } from '@/core/commands/context';
@@ -134,6 +135,10 @@ async function saveRoundingEntry(state: ImportState, currency: string, date: str
     (memberId, index) => (closingBalances[index] ?? 0) - (savedBalances.get(getBalanceKey(currency, memberId)) ?? 0)
   );
   if (!differences.some(Boolean)) return;
+  // The differences fail to cancel out only if a sum has exceeded the safe integer range.
+  if (sum(differences) !== 0 || sum(differences.filter((difference) => difference > 0)) > LIMITS.amountMinorUnits) {
+    throw new Refusal(422, `The ${currency} balances of this file are too large`);
+  }
   const money = inferExpenseMoney(0, toMemberAmounts(state, differences));
   await appendExpense(
     state,

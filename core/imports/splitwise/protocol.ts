@@ -12,6 +12,7 @@ import {
   signedAmountSchema,
 } from '@/core/records/fields';
 import { teamKindSchema } from '@/core/teams/records';
+import { createRowListSchema } from '../rowList';
 import type { SkippedLine } from '../table';
 
 const splitwiseRowSchema = z.strictObject({
@@ -24,7 +25,10 @@ const splitwiseRowSchema = z.strictObject({
   /** The cost. Negative for a refund. */
   amount: signedAmountSchema,
   /** What each person paid less their share, in the order of `people`. */
-  nets: z.array(signedAmountSchema).refine((nets) => sum(nets) === 0, 'The amounts of a row must add up to zero'),
+  nets: z
+    .array(signedAmountSchema)
+    .max(LIMITS.memberCount)
+    .refine((nets) => sum(nets) === 0, 'The amounts of a row must add up to zero'),
 });
 export type SplitwiseRow = z.infer<typeof splitwiseRowSchema>;
 
@@ -66,7 +70,7 @@ export const splitwiseCommitSchema = z
     ownIndex: z.int().min(0),
     /** The price of one unit of each other currency in the group's currency. */
     rates: z.record(currencySchema, positiveDecimalSchema),
-    rows: z.array(splitwiseRowSchema).min(1).max(LIMITS.importRowCount),
+    rows: createRowListSchema(splitwiseRowSchema),
     balances: balancesSchema,
     /** Set once the user has confirmed a second import of the same Splitwise group. */
     allowsDuplicate: z.boolean().default(false),

@@ -24,7 +24,9 @@ export function convertClosingBalances(
   { people, balances, group, rates }: Pick<SplitwiseCommit, 'people' | 'balances' | 'group' | 'rates'>,
   currency: string
 ): number[] {
-  const amounts = people.map((name) => balances[currency]?.[name] ?? 0);
+  // A Map, because a name such as "constructor" would read an inherited property of an object.
+  const amountsByName = new Map(Object.entries(balances[currency] ?? {}));
+  const amounts = people.map((name) => amountsByName.get(name) ?? 0);
   const rate = rates[currency];
   if (currency === group.currency || rate === undefined) return amounts;
   const converted = amounts.map((amount) => new Big(toDecimalString(amount, currency)).times(rate));

@@ -3,6 +3,7 @@ import { LIMITS } from '@/core/limits';
 import { createTextSchema, dateSchema, idSchema, noteSchema, signedAmountSchema } from '@/core/records/fields';
 import { dateOrderSchema } from '../dateCells';
 import { decimalSeparatorSchema } from '../numberCells';
+import { createRowListSchema } from '../rowList';
 import type { SkippedLine } from '../table';
 
 export const MAX_DESCRIPTION_COLUMN_COUNT = 4;
@@ -89,9 +90,6 @@ export const statementCommitSchema = z.strictObject({
   fileName: createTextSchema(LIMITS.noteLength),
   mapping: statementMappingSchema,
   /** Every row of the preview, skipped ones included, because equal rows are told apart by their order. */
-  rows: z
-    .array(statementRowSchema.extend({ decision: rowDecisionSchema }))
-    .min(1)
-    .max(LIMITS.importRowCount),
+  rows: createRowListSchema(statementRowSchema.extend({ decision: rowDecisionSchema })),
 });
 export type StatementCommit = z.infer<typeof statementCommitSchema>;
