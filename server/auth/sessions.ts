@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '@/core/dates';
 import type { Session } from '@/core/users/credentials';
 import type { Database, Queryable } from '@/server/db/client';
 import { deletedSessions, sessions } from '@/server/db/schema/auth';
+import { isLoginCurrent, type Login } from './passwords';
 import { createToken, hashSecret } from './secrets';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
@@ -57,13 +58,24 @@ export function refreshSession(database: Database, refreshToken: string): Promis
   });
 }
 
-/** Serializes refresh and revocation, so that a refresh in progress cannot outlive a password change. */
+/** Serializes issuing and revocation, so that no sign-in or refresh in progress outlives a revocation. */
 async function lockSessions(transaction: Queryable, userId: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`sessions:${userId}`}, 0))`);
 }
 
-export async function revokeDevice(database: Database, deviceId: string): Promise<void> {
-  await database.delete(sessions).where(eq(sessions.deviceId, deviceId));
+/** Returns null if the password has changed since `login` was verified. */
+export function createSessionForLogin(database: Database, login: Login): Promise<Session | null> {
+  return database.transaction(async (transaction) => {
+    await lockSessions(transaction, login.userId);
+    return (await isLoginCurrent(transaction, login)) ? createSession(transaction, login.userId) : null;
+  });
+}
+
+export function revokeDevice(database: Database, { userId, deviceId }: Identity): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await lockSessions(transaction, userId);
+    await transaction.delete(sessions).where(eq(sessions.deviceId, deviceId));
+  });
 }
 
 /** Signs out every device of the user except `keptDeviceId`. Must run in a transaction. */

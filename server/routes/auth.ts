@@ -9,7 +9,13 @@ import {
   signInRequestSchema,
 } from '@/core/users/credentials';
 import { hashPassword, savePasswordHash, verifyPassword } from '@/server/auth/passwords';
-import { createSession, refreshSession, revokeDevice, revokeSessions } from '@/server/auth/sessions';
+import {
+  createSession,
+  createSessionForLogin,
+  refreshSession,
+  revokeDevice,
+  revokeSessions,
+} from '@/server/auth/sessions';
 import { consumeSignInCode, issueSignInCode } from '@/server/auth/signInCodes';
 import { consumeAttempt, type ThrottleRule } from '@/server/auth/throttle';
 import type { Api, ServerContext } from '@/server/context';
@@ -64,9 +70,10 @@ export function registerSignInRoutes(api: Api, { database, mailer }: ServerConte
     '/auth/sign-in',
     { schema: { ...PUBLIC_SESSION_ROUTE, summary: 'Sign in', body: signInRequestSchema } },
     async ({ body: { email, password }, ip }) => {
-      const userId = await verifyPassword(database, email, password, ip);
-      if (!userId) throw new Refusal(401, 'The email or password is wrong');
-      return createSession(database, userId);
+      const login = await verifyPassword(database, email, password, ip);
+      const session = login && (await createSessionForLogin(database, login));
+      if (!session) throw new Refusal(401, 'The email or password is wrong');
+      return session;
     }
   );
 
@@ -79,7 +86,7 @@ export function registerSignInRoutes(api: Api, { database, mailer }: ServerConte
 
 export function registerSignOutRoute(api: Api, { database }: ServerContext): void {
   api.post('/auth/sign-out', { schema: { summary: 'Sign this device out' } }, async ({ identity }) => {
-    await revokeDevice(database, identity.deviceId);
+    await revokeDevice(database, identity);
     return {};
   });
 }

@@ -14,7 +14,7 @@ export function registerUserRoutes(api: Api, { database, mailer, settings }: Ser
   /** Returns the signed-in user. A wrong `password` is a 403, because the app treats 401 as an expired session. */
   async function reauthenticateUser({ identity, ip }: FastifyRequest, password: string): Promise<User> {
     const [user] = await createRecordReader(database.$client).getMany('user', [identity.userId]);
-    if (!user || (await verifyPassword(database, user.email, password, ip)) !== user.id) {
+    if (!user || (await verifyPassword(database, user.email, password, ip))?.userId !== user.id) {
       throw new Refusal(403, 'This is not your current password');
     }
     return user;

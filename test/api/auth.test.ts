@@ -90,6 +90,14 @@ describe('signing in', () => {
     ]).toEqual([401, 401, 200]);
   });
 
+  test('a sign-in that is concurrent with a password reset leaves no session', async () => {
+    const user = await server.signUp('Ana');
+    const reset = setPassword(user.email, await requestCode(user.email));
+    await Promise.all([reset, ...Array.from({ length: 8 }, () => signIn(user.email, user.password))]);
+
+    expect(await server.queryRows('select id from sessions where user_id = $1', [user.id])).toHaveLength(1);
+  });
+
   test('signing out ends only that device', async () => {
     const user = await server.signUp('Ana');
     const { body: otherSession } = await signIn(user.email, user.password);
@@ -103,6 +111,14 @@ describe('signing in', () => {
 });
 
 describe('refreshing', () => {
+  test('a refresh that is concurrent with signing out leaves no session', async () => {
+    const user = await server.signUp('Ana');
+    const refreshes = Array.from({ length: 5 }, () => refreshSession(user.session));
+    await Promise.all([...refreshes, user.requestJson('/auth/sign-out', {})]);
+
+    expect(await server.queryRows('select id from sessions where user_id = $1', [user.id])).toEqual([]);
+  });
+
   test('a refresh token can be sent again after a lost reply', async () => {
     const { session } = await server.signUp('Ana');
     await refreshSession(session);
