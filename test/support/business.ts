@@ -29,13 +29,13 @@ export async function createStudio(server, teamFields = {}) {
 }
 
 /** Builds the input of `businessExpense.create`. By default, Ben pays 150.00 in the studio's project. */
-export function buildBusinessExpense({ team, project }, { amount = 15_000, ...fields } = {}) {
+export function buildBusinessExpense({ team, project, member }, { amount = 15_000, ...fields } = {}) {
   return {
     id: randomUUID(),
     teamId: team.id,
     projectId: project.id,
     money: { amount, currency: team.currency },
-    payerId: team.memberIds.Ben,
+    payerId: team.memberIds[member.name],
     date: toUtcDate(Date.now()),
     note: 'Hosting',
     ...fields,
