@@ -55,6 +55,17 @@ describe('splitting', () => {
     expect(scenario.getPlan()).toEqual([['A', 'B', 3000]]);
   });
 
+  test('a payer of exactly their share of a foreign expense owes nothing', async () => {
+    const scenario = await createGroupScenario(undefined, { currency: 'EUR' });
+    await scenario.addExpense({
+      amount: 60_000,
+      currency: 'JPY',
+      chargedAmount: 37_391,
+      paidBy: { A: 40_000, B: 20_000 },
+    });
+    expect(scenario.getBalances()).toEqual({ A: 12_463, C: -12_463 });
+  });
+
   test('a refund reduces debts and group spending', async () => {
     const scenario = await createGroupScenario();
     await scenario.addExpense({ amount: 30_000, date: '2026-08-01' });

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { Refusal } from '@/core/commands/refusal';
 import { LIMITS } from '@/core/limits';
@@ -76,6 +77,33 @@ export function allocateShares(
   return participants.map(({ memberId }, index) => ({ memberId, amount: amounts[index] ?? 0 }));
 }
 
+/**
+ * Allocates the converted total to the payers. A payer who paid exactly their own share gets their converted share,
+ * so that rounding does not leave them a debt of one unit.
+ */
+function allocatePaidAmounts(money: ExpenseMoney, convertedShares: readonly MemberAmount[]): MemberAmount[] {
+  const originalShares = allocateShares(money.amount, money);
+  const [exactPayers, otherPayers] = partition(
+    money.payers,
+    ({ memberId, amount }) => amount === getMemberAmount(originalShares, memberId)
+  );
+  const exactAmounts = exactPayers.map(({ memberId }) => ({
+    memberId,
+    amount: getMemberAmount(convertedShares, memberId),
+  }));
+  const restAmounts = allocateShares(sumBy(convertedShares, 'amount') - sumBy(exactAmounts, 'amount'), {
+    splitMode: 'weights',
+    participants: (otherPayers.length > 0 ? otherPayers : exactPayers).map(({ memberId, amount }) => ({
+      memberId,
+      value: String(amount),
+    })),
+  });
+  return money.payers.map(({ memberId }) => ({
+    memberId,
+    amount: getMemberAmount(exactAmounts, memberId) + getMemberAmount(restAmounts, memberId),
+  }));
+}
+
 /** Converts `money` to `groupCurrency` once, then allocates the result to payers and participants. */
 export function splitExpense(money: ExpenseMoney, groupCurrency: string): ExpenseSplit {
   const error = findConversionError(money, groupCurrency) ?? findPayerError(money) ?? findSplitError(money);
@@ -83,15 +111,8 @@ export function splitExpense(money: ExpenseMoney, groupCurrency: string): Expens
 
   const magnitude = convertToGroupCurrency(money, groupCurrency) ?? 0;
   const groupAmount = money.isRefund ? -magnitude : magnitude;
-  const paidAmounts = allocate(
-    groupAmount,
-    money.payers.map(({ amount }) => amount)
-  );
-  return {
-    groupAmount,
-    paidAmounts: money.payers.map(({ memberId }, index) => ({ memberId, amount: paidAmounts[index] ?? 0 })),
-    shares: allocateShares(groupAmount, money),
-  };
+  const shares = allocateShares(groupAmount, money);
+  return { groupAmount, paidAmounts: allocatePaidAmounts(money, shares), shares };
 }
 
 /** Returns the amount of `memberId` in an expense's `shares` or `paidAmounts`, or 0. */
