@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasRole } from '@/core/teams/access';
+import { getCurrentDefaultSplit } from '@/core/teams/defaultSplit';
 import { TEAM_ICONS } from '@/src/components/groups/groupAppearance';
 import { DefaultSplitSheet, EditGroupSheet } from '@/src/components/groups/GroupSettingsSheets';
 import { ListRow, MissingRecordScreen, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
@@ -20,7 +21,8 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
   if (!group) return <MissingRecordScreen title={t('settings.title')} />;
 
   const { team, actor, currentMembers, canManage } = group;
-  const { defaultSplit, archived } = team;
+  const { archived } = team;
+  const defaultSplit = getCurrentDefaultSplit(group);
   return (
     <Screen title={t('settings.title')}>
       <ScreenScroll>

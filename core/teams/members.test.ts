@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getBalances } from '@/core/balances/balances';
 import { LIMITS } from '@/core/limits';
-import { buildExpense, createGroup } from '@/test/support/groups';
+import { buildExpense, buildMoney, createGroup } from '@/test/support/groups';
 import { createGroupScenario } from '@/test/support/groupScenario';
+import { getCurrentDefaultSplit } from './defaultSplit';
 
 test('joining takes over the name-only membership and its debt', async () => {
   const { server, users, group, addExpense } = await createGroupScenario(['A', 'B'], { nameOnly: ['B'] });
@@ -104,6 +105,23 @@ describe('after C, who owes 30, is removed', () => {
     await expect(stranger.joinTeam(group.memberIds.C, users.A)).rejects.toThrow(
       'This invitation is for another account'
     );
+  });
+});
+
+test('after a member is removed, the others keep their proportions of the default split', async () => {
+  const { view, users, group } = await createGroupScenario();
+  const { splitMode, participants } = buildMoney(group, {
+    amount: 0,
+    splitMode: 'percent',
+    split: { A: 50, B: 30, C: 20 },
+  });
+  await users.A.runCommand('team.update', { id: group.id, defaultSplit: { splitMode, participants } });
+
+  await users.A.runCommand('membership.remove', { id: group.memberIds.C });
+
+  expect(getCurrentDefaultSplit({ team: view.get('team', group.id), members: view.listAll('membership') })).toEqual({
+    splitMode: 'weights',
+    participants: participants.slice(0, 2),
   });
 });
 

@@ -1,5 +1,6 @@
 import type { ExpenseMoney } from '@/core/expenses/records';
 import { isCurrentMember, type TeamAccess } from '@/core/teams/access';
+import { getCurrentDefaultSplit } from '@/core/teams/defaultSplit';
 import { getToday, toAmountText, toDecimalText } from '@/src/utils/format';
 import { getConversionFormValues } from './conversion';
 import { SEVERAL_PAYERS, type ExpenseDraft, type ExpenseFormValues } from './expenses';
@@ -9,11 +10,9 @@ export type ExpensePrefill = Partial<ExpenseMoney & Omit<ExpenseDraft, 'money'> 
 
 type Split = Pick<ExpenseMoney, 'splitMode' | 'participants'>;
 
-/** The group's default split, unless it names someone who has left. Otherwise everyone, equally. */
-function getDefaultSplit({ team, members }: TeamAccess): Split {
-  const currentIds = members.filter(isCurrentMember).map(({ id }) => id);
-  if (team.defaultSplit?.participants.every(({ memberId }) => currentIds.includes(memberId))) return team.defaultSplit;
-  return { splitMode: 'equal', participants: currentIds.map((memberId) => ({ memberId, value: '1' })) };
+function getDefaultSplit(group: TeamAccess): Split {
+  const everyone = group.members.filter(isCurrentMember).map(({ id }) => ({ memberId: id, value: '1' }));
+  return getCurrentDefaultSplit(group) ?? { splitMode: 'equal', participants: everyone };
 }
 
 export function getExpenseFormValues(group: TeamAccess, prefill: ExpensePrefill): ExpenseFormValues {

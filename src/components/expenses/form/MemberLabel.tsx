@@ -17,13 +17,13 @@ export function MemberLabel({
   const { t } = useTranslation('members');
   const member = group.members.find(({ id }) => id === memberId);
   if (!member) return null;
-  const remark = isCurrentMember(member) ? member.userId === null && t('notJoined') : t('formerMember');
+  const remark = isCurrentMember(member) ? member.userId === null && !isCompact && t('notJoined') : t('formerMember');
   return (
     <>
       {!isCompact && <Avatar name={member.name} isSmall />}
       <Text variant="medium" numberOfLines={2} grows>
         {group.getMemberName(memberId)}
-        {remark && !isCompact && <Text variant="caption" color="muted">{` · ${remark}`}</Text>}
+        {remark && <Text variant="caption" color="muted">{` · ${remark}`}</Text>}
       </Text>
     </>
   );
