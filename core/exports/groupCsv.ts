@@ -60,8 +60,9 @@ function toPaymentRow(access: TeamAccess, { date, status, note, amount, fromId, 
 
 /** A member who is owed money has their balance under "paid", and one who owes has it under "owes". */
 function toBalanceRow(view: GroupView, access: TeamAccess): CsvCell[] {
-  const balances = Array.from(getBalances(view, access.team.id), ([memberId, amount]) => ({ memberId, amount }));
-  const credits = balances.filter(({ amount }) => amount > 0);
+  const balanceByMemberId = getBalances(view, access.team.id);
+  const balances = access.members.map(({ id }) => ({ memberId: id, amount: balanceByMemberId.get(id) ?? 0 }));
+  const credits = balances.filter(({ amount }) => amount >= 0);
   const debts = balances.filter(({ amount }) => amount < 0).map((debt) => ({ ...debt, amount: -debt.amount }));
   return [
     null,

@@ -48,6 +48,12 @@ test('a payment to a member without a login is confirmed at once', async () => {
   expect(getStatus(await scenario.claimPayment('B', 'D', 100))).toBe('confirmed');
 });
 
+test('a payer can void their own payment to a member without a login', async () => {
+  const id = await scenario.claimPayment('B', 'D', 100);
+  await users.B.runCommand('settlement.void', { id });
+  expect(getStatus(id)).toBe('voided');
+});
+
 test('a manager confirms for a receiver who is a viewer', async () => {
   await users.A.runCommand('membership.setRole', { id: scenario.group.memberIds.C, role: 'viewer' });
   const id = await scenario.claimPayment('B', 'C', 100);

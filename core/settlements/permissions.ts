@@ -9,13 +9,16 @@ function isActingParty({ actor }: TeamAccess, memberId: string): boolean {
   return actor.id === memberId && hasRole(actor, 'former');
 }
 
+function hasLogin({ members }: TeamAccess, memberId: string): boolean {
+  return members.some(({ id, userId }) => id === memberId && userId !== null);
+}
+
 /** Besides the two parties, any member records for a payer without a login, and a manager for anyone. */
 export function canRecordPayment(access: TeamAccess, { fromId, toId }: Parties): boolean {
-  const payerHasLogin = access.members.some(({ id, userId }) => id === fromId && userId !== null);
   return (
     isActingParty(access, fromId) ||
     isActingParty(access, toId) ||
-    hasRole(access.actor, payerHasLogin ? 'manager' : 'member')
+    hasRole(access.actor, hasLogin(access, fromId) ? 'manager' : 'member')
   );
 }
 
@@ -31,6 +34,7 @@ export function canWithdrawPayment(access: TeamAccess, { fromId, createdBy }: Se
   return isActingParty(access, fromId) || (access.actor.id === createdBy && hasRole(access.actor, 'member'));
 }
 
-export function canVoidPayment(access: TeamAccess, { toId }: Parties): boolean {
-  return isActingParty(access, toId) || hasRole(access.actor, 'manager');
+/** The receiver or a manager. If the receiver has no login, whoever recorded the payment stands in for them. */
+export function canVoidPayment(access: TeamAccess, { toId, createdBy }: Settlement): boolean {
+  return isActingParty(access, hasLogin(access, toId) ? toId : createdBy) || hasRole(access.actor, 'manager');
 }

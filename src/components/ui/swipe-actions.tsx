@@ -50,6 +50,7 @@ export function SwipeActions({ rowId, actions: conditionalActions, children }: S
     <SwipeRow
       ref={rowRef}
       disableRightSwipe
+      disableHiddenLayoutCalculation
       closeOnRowPress={false}
       rightOpenValue={-actions.length * SIZE.swipeAction}
       swipeGestureBegan={() => setRevealedRowId(rowId)}
