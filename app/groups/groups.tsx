@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupList } from '@/src/components/groups/GroupList';
 import { NewGroupSheet } from '@/src/components/groups/NewGroupSheet';
+import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+import { useReceivedInvites } from '@/src/hooks/useReceivedInvites';
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation(['groups', 'imports']);
   const { openScreen } = useAppNavigation();
+  const invites = useReceivedInvites();
   return (
     <Screen
       isHero
@@ -17,6 +20,9 @@ export function GroupsScreen(): ReactNode {
       <ScreenScroll>
         <GroupList />
         <RowGroup>
+          {invites.map((invite) => (
+            <ReceivedInviteRow key={invite.memberId} invite={invite} />
+          ))}
           <ListRow
             icon="key-outline"
             tone="neutral"

@@ -36,6 +36,10 @@ export const inviteSummarySchema = z.object({
 });
 export type InviteSummary = z.infer<typeof inviteSummarySchema>;
 
+const receivedInviteSchema = inviteSummarySchema.extend({ memberId: z.string() });
+export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
+export const receivedInvitesSchema = z.object({ invites: z.array(receivedInviteSchema) });
+
 export const CLEARED_INVITE = { invitedEmail: null, inviteExpiresAt: null };
 
 /** Marks a name-only or former member as invited. The server stores the code separately. */
@@ -49,7 +53,8 @@ export async function openInvite(
   if (member.userId && isCurrentMember(member)) throw new Refusal(409, 'This person has already joined');
   updateRecord(context, 'membership', member, {
     status: isCurrentMember(member) ? 'invited' : 'removed',
-    invitedEmail: email,
+    // A new invitation replaces the previous one, so the previous address must lose access too.
+    invitedEmail: email ?? null,
     inviteExpiresAt: context.now + INVITE_LIFETIME_MS,
   });
   return access;

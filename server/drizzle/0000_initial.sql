@@ -763,4 +763,5 @@ CREATE INDEX "tasks_finished_by_index" ON "tasks" USING btree ("finished_by");--
 CREATE INDEX "tasks_remind_at_index" ON "tasks" USING btree ("remind_at") WHERE "tasks"."remind_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_team_id_user_id_index" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_invited_email_index" ON "memberships" USING btree ("invited_email");--> statement-breakpoint
 CREATE INDEX "teams_owner_id_index" ON "teams" USING btree ("owner_id");

@@ -6,6 +6,7 @@ import { registerDebtRoutes } from './debts';
 import { registerHistoryRoutes } from './history';
 import { registerImportRoutes } from './imports';
 import { registerInviteRoutes } from './invites';
+import { registerMyInviteRoutes } from './myInvites';
 import { registerPriceRoutes } from './prices';
 import { registerStatusRoutes } from './status';
 import { registerSyncRoutes } from './sync';
@@ -22,6 +23,7 @@ const AUTHENTICATED_ROUTES = [
   registerSignOutRoute,
   registerSyncRoutes,
   registerInviteRoutes,
+  registerMyInviteRoutes,
   registerHistoryRoutes,
   registerAttachmentRoutes,
   registerPriceRoutes,

@@ -4,6 +4,7 @@ export const memberStrings = {
   formerMember: 'former member',
   notJoined: 'not joined yet',
   invited: 'invited',
+  received: { description: 'You are invited, as {{memberName}}', join: 'Join {{teamName}}' },
   inviteExpired: 'invitation expired',
   ownName: '{{name}} (you)',
   role: 'Role',

@@ -69,6 +69,27 @@ test('a removed member cannot rejoin with a code that was issued before the remo
   expect(await acceptCode(ben, code)).toBe(403);
 });
 
+describe('an invitation mailed to a registered address', () => {
+  const listMemberIds = async (user) =>
+    (await user.requestJson('/invites/mine')).invites.map((invite) => invite.memberId);
+  const acceptWithoutCode = async (user) => (await user.sendRequest('/invites/mine/accept', { memberId })).status;
+  beforeEach(() => ana.requestJson('/invites', { memberId, email: ben.email }));
+
+  test('is listed only for that user', async () => {
+    expect(await listMemberIds(ben)).toContain(memberId);
+    expect(await listMemberIds(cleo)).not.toContain(memberId);
+  });
+
+  test('can be accepted without the code, by that user only', async () => {
+    expect([await acceptWithoutCode(cleo), await acceptWithoutCode(ben)]).toEqual([404, 200]);
+  });
+
+  test('stops working when a new link is copied', async () => {
+    await issueCode();
+    expect(await acceptWithoutCode(ben)).toBe(404);
+  });
+});
+
 test('a code is never synced', async () => {
   const code = await issueCode();
   expect(JSON.stringify(await ana.pullPage(0))).not.toContain(code);

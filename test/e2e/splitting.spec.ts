@@ -102,6 +102,17 @@ test('someone with only the invitation mail signs up and takes over their debt',
   await expect(page.getByRole('button', { name: /^You owe Ana/ })).toContainText('$30.00');
 });
 
+test('a registered user accepts an invitation from Home, without the mail', async ({ server, openApp }) => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const group = await createGroup(ana, ['Benjamin']);
+  await ana.requestJson('/invites', { memberId: group.memberIds.Benjamin, email: ben.email });
+  const page = await openApp(ben, '/home');
+
+  await getButton(page, 'Join Maple Street').click();
+
+  await expect(getButton(page, 'Add expense')).toBeVisible();
+});
+
 test('five quick taps on Save make one expense', async ({ server, openApp }) => {
   const ana = await server.signUp('Ana');
   const page = await openApp(ana, `/groups/group/${(await createGroup(ana, ['Ben'])).id}`);

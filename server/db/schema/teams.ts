@@ -42,6 +42,7 @@ export const memberships = pgTable(
   (table) => [
     uniqueIndex().on(table.teamId, table.userId),
     index().on(table.userId),
+    index().on(table.invitedEmail),
     checkEnum(table.role, roleSchema),
     checkEnum(table.status, membershipStatusSchema),
   ]

@@ -4,6 +4,7 @@ import { CardBillRow } from '@/src/components/accounts/CardBillRow';
 import { ApprovalRow } from '@/src/components/business/ApprovalRow';
 import { DebtRow } from '@/src/components/debts/DebtRow';
 import { LinkReviewRow } from '@/src/components/links/LinkReviewRow';
+import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { ClaimToDecideRow } from '@/src/components/payments/ClaimToDecideRow';
 import { TaskRow } from '@/src/components/tasks/TaskRow';
 import { LinkButton, ListRow, RowGroup, Section } from '@/src/components/ui';
@@ -12,6 +13,7 @@ import { useWaitingApprovals } from '@/src/hooks/useApprovals';
 import { useDebtsToSign } from '@/src/hooks/useDebtList';
 import { useLinkReviews } from '@/src/hooks/useLinks';
 import { useClaimsToDecide } from '@/src/hooks/usePayments';
+import { useReceivedInvites } from '@/src/hooks/useReceivedInvites';
 import { useTasksDueToday } from '@/src/hooks/useTasks';
 
 const INITIAL_ROW_COUNT = 5;
@@ -21,6 +23,7 @@ const ROW_COUNT_INCREMENT = 20;
 export function PendingActions(): ReactNode {
   const { t } = useTranslation('home');
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
+  const invites = useReceivedInvites();
   const claims = useClaimsToDecide();
   const bills = useDueCardBills();
   const reviews = useLinkReviews();
@@ -29,6 +32,7 @@ export function PendingActions(): ReactNode {
   const approvals = useWaitingApprovals();
 
   const rows = [
+    ...invites.map((invite) => <ReceivedInviteRow key={invite.memberId} invite={invite} />),
     ...claims.map(({ claim, group }) => <ClaimToDecideRow key={claim.id} claim={claim} group={group} />),
     ...bills.map((bill) => <CardBillRow key={bill.account.id} bill={bill} />),
     ...reviews.map((review) => <LinkReviewRow key={review.transaction.id} review={review} />),
