@@ -92,7 +92,7 @@ export class SyncService {
   }
 
   private async runCycle(): Promise<void> {
-    await this.replica.reloadQueue();
+    await this.replica.reconcileQueue();
     try {
       await this.pushQueue();
     } catch (error) {

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { parseJson } from '@/core/parseJson';
@@ -20,6 +19,8 @@ export type QueueEntry = z.infer<typeof queueEntrySchema>;
 /** A user's unsent edits. Each has its own storage key, so two browser tabs never overwrite each other's. */
 export class MutationQueue {
   private readonly entriesByKey = new Map<string, QueueEntry>();
+  /** Entries whose refusal is only in memory. After a restart they are sent again, and the server repeats it. */
+  private readonly unstoredRefusals = new WeakSet<QueueEntry>();
   private readonly prefix: string;
 
   constructor(
@@ -67,7 +68,7 @@ export class MutationQueue {
     this.entriesByKey.set(key, entry);
   }
 
-  /** Forgets the entry instead if another tab has already retried or discarded it. */
+  /** Does not throw if storage is full. Forgets the entry if another tab has already retried or discarded it. */
   async saveRefusal(mutationId: string, refusal: QueueEntry['refusal']): Promise<void> {
     const key = this.prefix + mutationId;
     const entry = this.entriesByKey.get(key);
@@ -77,8 +78,14 @@ export class MutationQueue {
     }
     const refusedEntry = { ...entry, refusal };
     this.entriesByKey.set(key, refusedEntry);
-    // If storage is full, the stored entry stays pending, and the server repeats its refusal after a restart.
-    await this.saveEntry(refusedEntry).catch(noop);
+    await this.saveEntry(refusedEntry).catch(() => this.unstoredRefusals.add(refusedEntry));
+  }
+
+  /** Tries again to store the refusals that arrived while storage was full. */
+  async flushRefusals(): Promise<void> {
+    for (const entry of this.entriesByKey.values()) {
+      if (this.unstoredRefusals.has(entry)) await this.saveRefusal(entry.mutation.id, entry.refusal);
+    }
   }
 
   async removeEntries(mutationIds: readonly string[]): Promise<void> {

@@ -62,10 +62,11 @@ export class Replica {
     });
   }
 
-  /** Picks up the edits that another browser tab has queued, retried or discarded. */
-  reloadQueue(): Promise<void> {
+  /** Reconciles the queue with storage, where another browser tab may have queued, retried or discarded edits. */
+  reconcileQueue(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (await this.queue.reloadEntries()) await this.rebase();
+      await this.queue.flushRefusals();
     });
   }
 

@@ -44,6 +44,17 @@ describe('with storage full', () => {
     expect(restarted.getState().refusedEntries).toHaveLength(1);
   });
 
+  test('a refusal is stored once there is space', async () => {
+    await queueRefusedEdit();
+    device.storage.capacity = 0;
+    await device.syncNow();
+    device.storage.capacity = Infinity;
+
+    await device.syncNow();
+
+    expect((await device.restart()).getState().refusedEntries).toHaveLength(1);
+  });
+
   test('a retry reports the full storage', async () => {
     const mutationId = await queueRefusedEdit();
     await device.syncNow();
@@ -78,7 +89,7 @@ describe('with two tabs', () => {
 
   test('a discarded edit is not stored again by a tab that still has it pending', async () => {
     const mutationId = await queueRefusedEdit();
-    await otherTab.replica.reloadQueue();
+    await otherTab.replica.reconcileQueue();
     await device.syncNow();
 
     await device.replica.discardMutations([mutationId]);
