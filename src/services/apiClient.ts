@@ -56,6 +56,10 @@ export class ApiClient {
       return await this.send(path, options, session.token, readBody);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
+      // Another tab or request has renewed the session. That one may have expired as well, so it gets its own refresh.
+      const stored = this.requireSession(userId, await this.sessions.loadSession());
+      if (stored.token !== session.token) return this.requestAs(userId, path, options, readBody);
+
       this.refreshPromise ??= this.refreshSession(session).finally(() => (this.refreshPromise = null));
       const renewed = this.requireSession(userId, await this.refreshPromise);
       return this.send(path, options, renewed.token, readBody).catch((retryError: unknown) =>
@@ -71,11 +75,9 @@ export class ApiClient {
   }
 
   private async refreshSession(expired: Session): Promise<Session> {
-    const stored = this.requireSession(expired.userId, await this.sessions.loadSession());
-    if (stored.token !== expired.token) return stored;
-    const body = await this.requestPublicJson('/auth/refresh', { body: { refreshToken: stored.refreshToken } }).catch(
+    const body = await this.requestPublicJson('/auth/refresh', { body: { refreshToken: expired.refreshToken } }).catch(
       async (error: unknown) => {
-        if (error instanceof ApiError && error.status === 410) await this.sessions.clearDeletedUser(stored.userId);
+        if (error instanceof ApiError && error.status === 410) await this.sessions.clearDeletedUser(expired.userId);
         return this.expireOnUnauthorized(error);
       }
     );

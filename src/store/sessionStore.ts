@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { parseJson } from '@/core/parseJson';
 import { sessionSchema, type Session } from '@/core/users/credentials';
 import type { KeyValueStorage } from './keyValueStorage';
+import { StorageFullError } from './replica';
 
 const SESSION_KEY = 'session';
 
@@ -30,7 +31,9 @@ export class SessionStore {
   }
 
   async saveSession(session: Session): Promise<void> {
-    await this.storage.setItem(SESSION_KEY, JSON.stringify(session));
+    await this.storage.setItem(SESSION_KEY, JSON.stringify(session)).catch((cause: unknown) => {
+      throw new StorageFullError('the session could not be written', { cause });
+    });
     this.state.setState({ session, wasExpired: false });
   }
 

@@ -3,9 +3,9 @@ import { startDevice } from '@/test/support/device';
 import { FAKE_API_URL, FakeApi } from '@/test/support/fakeApi';
 import { addExpense, createGroup } from '@/test/support/groups';
 
-let ana, group, device, otherTab;
+let api, ana, group, device, otherTab;
 beforeEach(async () => {
-  const api = new FakeApi();
+  api = new FakeApi();
   ana = await api.signUp('Ana');
   const ben = await api.signUp('Ben');
   group = await createGroup(ana, [ben]);
@@ -63,6 +63,13 @@ describe('with storage full', () => {
     await expect(device.replica.retryRefused(mutationId)).rejects.toThrow(StorageFullError);
   });
 
+  test('a token refresh reports the full storage', async () => {
+    api.userIdsByToken.delete(device.app.sessions.getSession().token);
+    device.storage.capacity = 0;
+
+    await expect(device.syncNow()).rejects.toThrow(StorageFullError);
+  });
+
   test('empty pulls store the cache again once there is space', async () => {
     device.storage.capacity = 0;
     const expenseId = await addExpense(ana, group, { amount: 100 });
@@ -107,6 +114,16 @@ describe('with two tabs', () => {
     await otherTab.replica.retryRefused(mutationId);
 
     expect((await device.restart()).getState().pendingCount).toBe(1);
+  });
+
+  test("a tab refreshes the other tab's newer session if that has expired too", async () => {
+    api.userIdsByToken.delete(otherTab.app.sessions.getSession().token);
+    await otherTab.syncNow();
+    api.userIdsByToken.delete(otherTab.app.sessions.getSession().token);
+
+    await device.syncNow();
+
+    expect(device.app.sessions.getSession()).not.toBeNull();
   });
 
   test('a save rewrites the shards that the other tab removed without replacing the manifest', async () => {
