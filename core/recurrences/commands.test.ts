@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { getAccountBalance } from '@/core/accounts/balances';
 import { addToDate } from '@/core/dates';
+import { deriveId } from '@/core/ids';
 import { createAccount } from '@/test/support/accounts';
-import { buildMoney } from '@/test/support/groups';
+import { addExpense, buildMoney } from '@/test/support/groups';
 import { createGroupScenario } from '@/test/support/groupScenario';
 import {
   addRepeatingExpense,
@@ -44,6 +45,12 @@ describe('a repeating expense of member B', () => {
     await users.A.runCommand('membership.remove', { id: group.memberIds[name] });
     await postAsCreator('2026-08-31');
   }
+
+  test("is posted even if another expense has taken the entry's id", async () => {
+    await addExpense(users.C, group, { id: deriveId(id, '2026-08-31'), amount: 100 });
+    await postAsCreator('2026-08-31');
+    expect(listDates()).toEqual([FIRST_DATE, '2026-08-31']);
+  });
 
   test('posts nothing before the next date', async () => {
     await postAsCreator('2026-08-30');

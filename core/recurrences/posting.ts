@@ -38,7 +38,10 @@ async function createEntry(context: CommandContext, recurrence: Recurrence): Pro
   switch (template.type) {
     case 'expense': {
       const teamId = getScopeFromFields(recurrence).id;
-      const expense = await createExpense(context, { ...omit(template, 'type'), ...identity, teamId }, recurrence.id);
+      // Anyone who has seen the recurrence can derive its ids, and must not be able to stop it by taking one.
+      const id = (await context.records.get('expense', identity.id)) ? context.createId() : identity.id;
+      const input = { ...omit(template, 'type'), id, date: nextDate, teamId };
+      const expense = await createExpense(context, input, recurrence.id);
       return repeatExpenseLink(context, expense, recurrence.lastPostedDate);
     }
     case 'transaction':

@@ -10,6 +10,7 @@ import { LIMITS } from '@/core/limits';
 import { addAttachmentRoutes, buildPng, HTML_BYTES, PDF_BYTES, recordAttachment } from '@/test/support/attachments';
 import { FakeApi } from '@/test/support/fakeApi';
 import { addExpense, createGroup } from '@/test/support/groups';
+import { addPersonalTask } from '@/test/support/tasks';
 import { fillField, pressButton, pressControl, renderApp } from './renderApp';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
@@ -193,4 +194,14 @@ describe('with an unsent upload', () => {
     await screen.findByRole('button', { name: 'Sign in' });
     expect(listUploadKeys()).toHaveLength(1);
   });
+});
+
+test("an expense does not show the files of a task that has the expense's id", async () => {
+  await storeAttachment('bill.pdf', 'application/pdf', PDF_BYTES);
+  await addPersonalTask(ana, { id: expenseId });
+  await recordAttachment(api, ana.id, { parentType: 'task', parentId: expenseId, fileName: 'sketch.png' });
+  await openExpense();
+
+  await screen.findByRole('button', { name: 'View bill.pdf' });
+  expect(screen.queryByRole('button', { name: 'View sketch.png' })).toBeNull();
 });
