@@ -97,6 +97,12 @@ export const settlementRows = [
     buildInput: async (fixture) => ({ id: await createPayment(fixture, 'member', 'owner', 'owner') }),
   },
   {
+    operation: 'settlement.void',
+    variant: 'paid by the member to a name-only member',
+    allowed: WRITERS,
+    buildInput: async (fixture) => ({ id: await createPayment(fixture, 'member', 'guest') }),
+  },
+  {
     operation: 'settlement.remind',
     allowed: WRITERS,
     async buildInput(fixture) {

@@ -115,6 +115,17 @@ export const teamRows = [
     conflicting: READERS,
     buildInput: (fixture) => buildCodeRequest(fixture, 'former'),
   },
+  { operation: 'GET /invites/mine', allowed: SIGNED_IN, buildInput: () => ({}) },
+  {
+    operation: 'POST /invites/mine/accept',
+    variant: 'mailed to the outsider',
+    allowed: ['outsider'],
+    async buildInput(fixture) {
+      const memberId = await createMemberId(fixture, 'guest');
+      await fixture.owner.requestJson('/invites', { memberId, email: fixture.outsider.email });
+      return { body: { memberId } };
+    },
+  },
   {
     operation: 'category.create',
     variant: 'in a group',
