@@ -2,7 +2,15 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist'];
 
 /** Packages published only as ES modules, which Jest cannot load untransformed. */
-const ES_MODULE_PACKAGES = ['file-type', 'strtok3', 'token-types', 'uint8array-extras', '@tokenizer', '@borewit'];
+const ES_MODULE_PACKAGES = [
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  '@tokenizer',
+  '@borewit',
+  '@noble',
+];
 /** Prefixes of packages published as untranspiled React Native source. */
 const NATIVE_SOURCE_PACKAGES = [
   '(jest-)?react-native',
@@ -15,6 +23,7 @@ const NATIVE_SOURCE_PACKAGES = [
   '@shopify',
   'standard-navigation',
   'uuid',
+  '@noble',
   'country-to-currency',
 ];
 

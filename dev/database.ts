@@ -3,7 +3,7 @@ import { Client, escapeIdentifier } from 'pg';
 import { createConnectionError } from '@/server/db/client';
 
 /** Returns the address of database `name` on the server of `DATABASE_URL`, or on localhost as the OS user. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(
     process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432`
   );

@@ -5,7 +5,7 @@ import type { RecordReader } from '@/core/records/reader';
 /** Net amount per membership id. Positive means the member is owed. A member at zero is absent. */
 export type Balances = Totals;
 
-export const expenseBalances = defineTotals('expense', 'teamId', (expense, addToTotal) => {
+const expenseBalances = defineTotals('expense', 'teamId', (expense, addToTotal) => {
   if (expense.deletedAt !== null) return;
   for (const { memberId, amount } of expense.paidAmounts) addToTotal(memberId, amount);
   for (const { memberId, amount } of expense.shares) addToTotal(memberId, -amount);

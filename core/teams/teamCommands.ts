@@ -12,20 +12,20 @@ import { deriveId } from '@/core/ids';
 import { LIMITS } from '@/core/limits';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { currencySchema, idSchema, nameSchema, positiveAmountSchema } from '@/core/records/fields';
-import { isRecordType, type RecordType } from '@/core/records/registry';
+import type { RecordType } from '@/core/records/registry';
 import { isCurrentMember, requireMember, requireTeamAccess } from './access';
 import { insertMember } from './members';
 import { getTeamTarget } from './notificationTarget';
 import { defaultSplitSchema, teamKindSchema } from './records';
 
 /** The record types that hold amounts in the team's currency, which fix that currency. */
-export const CURRENCY_BOUND_TYPES: readonly RecordType[] = [
+const CURRENCY_BOUND_TYPES: readonly RecordType[] = [
   'expense',
   'settlement',
   'recurrence',
   'project',
   'businessExpense',
-].filter(isRecordType);
+];
 
 const createTeamInputSchema = z.strictObject({
   id: idSchema,

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { signUpOverHttp } from './httpUser';
 import { createTestEnvironment } from './testEnvironment';
 
-export const BUILT_ENTRY = ['dist/server/main.mjs'];
+const BUILT_ENTRY = ['dist/server/main.mjs'];
 export const SOURCE_ENTRY = ['--import', 'tsx', 'test/support/apiProcessEntry.ts'];
 
 const HEALTH_POLL_INTERVAL_MS = 100;

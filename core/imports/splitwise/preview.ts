@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import Big from 'big.js';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
@@ -41,7 +41,7 @@ export function computeFingerprint(rows: readonly SplitwiseRow[]): string {
   const fields = rows
     .slice(0, FINGERPRINT_ROW_COUNT)
     .map(({ date, description, currency, amount }) => [date, description.toLowerCase(), currency, amount]);
-  return bytesToHex(sha256(JSON.stringify(fields)));
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(fields))));
 }
 
 function roundNets(nets: number[], currency: string): number[] {

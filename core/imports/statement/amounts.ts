@@ -15,7 +15,7 @@ interface AmountEntry {
 const DIRECTION_SUFFIX = /^(.*\d) ?\(?(cr|dr|db|[cdsh])\.?\)?$/i;
 
 /** Splits a cell such as `12.50 CR`. */
-export function splitDirectionSuffix(cell: string): AmountEntry {
+function splitDirectionSuffix(cell: string): AmountEntry {
   const [, text, suffix] = DIRECTION_SUFFIX.exec(cell) ?? [];
   return text && suffix ? { text, direction: readDirection(suffix) } : { text: cell, direction: null };
 }
