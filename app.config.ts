@@ -4,7 +4,7 @@ import { version } from './package.json';
 
 const BUNDLE_ID = 'app.tallykin';
 const BRAND_COLOR = '#4350D6';
-const CAMERA_PERMISSION = 'Tallykin uses the camera to photograph receipts and proof of payment.';
+const CAMERA_PERMISSION = 'Tallykin uses the camera to photograph receipts, proof of payment and task attachments.';
 // Android limits AsyncStorage to 6 MB by default, which years of records exceed.
 const ASYNC_STORAGE_SIZE_MB = 200;
 
@@ -27,7 +27,11 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-background.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },
   plugins: [
@@ -37,7 +41,15 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/logo.png', imageWidth: 120, backgroundColor: '#F5F6FB', dark: { backgroundColor: '#0F1117' } },
     ],
-    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
