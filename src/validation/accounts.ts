@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { accountSchema, accountTypeSchema, type Account, type AccountType } from '@/core/accounts/records';
 import { currencySchema, nameSchema } from '@/core/records/fields';
 import { toAmountText } from '@/src/utils/format';
-import { addFieldIssue, readAmountField } from './numbers';
+import { addFieldIssue, readAmountField, readTextField } from './numbers';
 
 const cardFieldsSchema = z.object({
   creditLimit: z.string().trim(),
@@ -44,9 +44,9 @@ function readCardFields(context: z.RefinementCtx, fields: CardFields, currency: 
 }
 
 export const accountFormSchema = cardFieldsSchema
-  .extend({ name: nameSchema, type: accountTypeSchema, currency: currencySchema, openingBalance: z.string().trim() })
+  .extend({ name: z.string(), type: accountTypeSchema, currency: currencySchema, openingBalance: z.string().trim() })
   .transform(({ name, type, currency, openingBalance, ...cardFields }, context) => ({
-    name,
+    name: readTextField(context, 'name', name, nameSchema),
     type,
     currency,
     openingBalance: convertDisplayedBalance(

@@ -5,12 +5,12 @@ import type { TeamAccess } from '@/core/teams/access';
 import { getToday } from '@/src/utils/format';
 import { draftFilesSchema } from './attachments';
 import { conversionFieldsSchema, getConversionFormValues, readConversionFields } from './conversion';
-import { addFieldIssue, readAmountField } from './numbers';
+import { addFieldIssue, readAmountField, readTextField } from './numbers';
 
-const budgetFieldsSchema = z.object({ name: nameSchema, currency: currencySchema, budgetLimit: z.string() });
+const budgetFieldsSchema = z.object({ name: z.string(), currency: currencySchema, budgetLimit: z.string() });
 
 export const teamFormSchema = budgetFieldsSchema.transform(({ name, currency, budgetLimit }, context) => ({
-  name,
+  name: readTextField(context, 'name', name, nameSchema),
   currency,
   budgetLimit: budgetLimit.trim() === '' ? null : readAmountField(context, 'budgetLimit', budgetLimit, currency),
 }));
@@ -19,6 +19,7 @@ export const projectFormSchema = budgetFieldsSchema
   .extend({ requireApproval: z.boolean() })
   .transform(({ currency, budgetLimit, ...fields }, context) => ({
     ...fields,
+    name: readTextField(context, 'name', fields.name, nameSchema),
     budgetLimit: readAmountField(context, 'budgetLimit', budgetLimit, currency),
   }));
 

@@ -3,19 +3,21 @@ import { debtDirectionSchema, disputeTextSchema } from '@/core/debts/records';
 import { currencySchema, dateSchema, nameSchema } from '@/core/records/fields';
 import { draftFilesSchema } from './attachments';
 import { optionalEmailSchema } from './members';
-import { readAmountField } from './numbers';
+import { readAmountField, readTextField } from './numbers';
 
 export const debtFormSchema = z
   .object({
     direction: debtDirectionSchema,
     amount: z.string(),
     currency: currencySchema,
-    counterpartyName: nameSchema,
-    counterpartyEmail: optionalEmailSchema,
+    counterpartyName: z.string(),
+    counterpartyEmail: z.string(),
     dueAt: dateSchema.nullable(),
   })
-  .transform(({ amount, currency, dueAt, ...fields }, context) => ({
-    ...fields,
+  .transform(({ direction, amount, currency, counterpartyName, counterpartyEmail, dueAt }, context) => ({
+    direction,
+    counterpartyName: readTextField(context, 'counterpartyName', counterpartyName, nameSchema),
+    counterpartyEmail: readTextField(context, 'counterpartyEmail', counterpartyEmail, optionalEmailSchema),
     terms: { amount: readAmountField(context, 'amount', amount, currency), currency, dueAt },
   }));
 export type DebtFormValues = z.input<typeof debtFormSchema>;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Account } from '@/core/accounts/records';
 import { currencySchema, dateSchema, nameSchema } from '@/core/records/fields';
-import { readAmountField } from './numbers';
+import { readAmountField, readTextField } from './numbers';
 
 export const goalFormSchema = z
-  .object({ name: nameSchema, target: z.string(), currency: currencySchema, deadline: dateSchema.nullable() })
+  .object({ name: z.string(), target: z.string(), currency: currencySchema, deadline: dateSchema.nullable() })
   .transform(({ target, ...fields }, context) => ({
     ...fields,
+    name: readTextField(context, 'name', fields.name, nameSchema),
     target: readAmountField(context, 'target', target, fields.currency),
   }));
 

@@ -6,7 +6,7 @@ import { symbolSchema, type TradeTerms } from '@/core/investments/records';
 import { dateSchema } from '@/core/records/fields';
 import { getToday, toAmountText, toDecimalText } from '@/src/utils/format';
 import { formatDecimal } from '@/src/utils/formatNumbers';
-import { addFieldIssue, checkAmountText, checkDecimalText, readDecimalField } from './numbers';
+import { addFieldIssue, checkAmountText, checkDecimalText, readDecimalField, readTextField } from './numbers';
 
 export const AMOUNT_MODES = ['total', 'perUnit'] as const;
 
@@ -61,9 +61,7 @@ export function createPositionFormSchema({
   maxQuantity,
 }: PositionRules): z.ZodType<PositionDraft, PositionValues> {
   return positionValuesSchema.transform((values, context) => {
-    const symbol = symbolSchema.safeParse(values.symbol);
-    for (const { message } of symbol.error?.issues ?? []) addFieldIssue(context, 'symbol', message);
-
+    const symbol = readTextField(context, 'symbol', values.symbol, symbolSchema);
     const quantity = readDecimalField(
       context,
       'quantity',
@@ -76,7 +74,7 @@ export function createPositionFormSchema({
 
     const total = checkTotalText(values, currency);
     if (total.message) addFieldIssue(context, 'amount', total.message);
-    return { symbol: symbol.data ?? '', quantity, amount: total.value, date: values.date, usesCash: values.usesCash };
+    return { symbol, quantity, amount: total.value, date: values.date, usesCash: values.usesCash };
   });
 }
 

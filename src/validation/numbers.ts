@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { getCurrencyDecimals, parseDecimal, validateAmount, type AmountError } from '@/core/money';
 import { decimalSchema, positiveDecimalSchema } from '@/core/records/fields';
 import { toDecimalText } from '@/src/utils/format';
@@ -12,6 +12,22 @@ type Sign = 'positive' | 'nonNegative' | 'any';
 
 export function addFieldIssue(context: z.RefinementCtx, path: string, message: string): void {
   context.addIssue({ code: 'custom', path: path.split('.'), message });
+}
+
+/**
+ * Returns `text` parsed by `schema`. Zod skips a `transform` if its input has an issue, so a form that reads numbers
+ * there reads its required text there too, and reports all errors at once.
+ */
+export function readTextField<Output>(
+  context: z.RefinementCtx,
+  path: string,
+  text: string,
+  schema: z.ZodType<Output, string>
+): Output {
+  const result = schema.safeParse(text);
+  if (result.success) return result.data;
+  for (const { message } of result.error.issues) addFieldIssue(context, path, message);
+  return z.NEVER;
 }
 
 function describeInvalidNumber(): string {

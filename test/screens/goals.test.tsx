@@ -21,6 +21,16 @@ test('the empty list creates a first goal', async () => {
   expect(await screen.findByText('$650.00 remaining')).toBeOnTheScreen();
 });
 
+test('an empty form shows the errors of both the name and the target', async () => {
+  await renderApp(api, user, '/finance/goals');
+
+  await pressButton('Create first goal');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
+  expect(screen.getByText('Enter an amount')).toBeOnTheScreen();
+});
+
 test('a contribution of the whole target marks the goal reached', async () => {
   await renderApp(api, user, `/finance/goal/${await createGoal(user, { target: 100_000 })}`);
 
@@ -37,7 +47,7 @@ test('an account in another currency requires the debited amount', async () => {
 
   await pressButton('Add contribution');
   await fillField('Amount', '100');
-  await pressButton('Take from: No account');
+  await pressButton('Account: Optional');
   await pressControl('radio', /Euro account/);
   await pressButton('Save');
 
