@@ -28,6 +28,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
         name="email"
         autoFocus
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

@@ -35,7 +35,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
             onPress={canManage ? () => showOverlay(<EditGroupSheet group={group} />) : undefined}
           />
           <ListRow
-            icon="person-add-outline"
+            icon="people-outline"
             title={t('members:title')}
             subtitle={t('memberCount', { count: currentMembers.length })}
             hasChevron

@@ -23,7 +23,7 @@ function JoinForm({ linkCode }: { linkCode: string | undefined }): ReactNode {
 
   return (
     <AuthForm
-      title={t('join.title')}
+      title={t(preview.data ? 'join.invitationTitle' : 'join.title')}
       prompt={preview.data ? t('join.preview', preview.data) : t('join.prompt')}
       submitLabel={t('join.submit')}
       submission={submission}

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { isCurrentMember } from '@/core/teams/access';
 import type { Membership } from '@/core/teams/records';
 import { AddMemberSheet } from '@/src/components/members/AddMemberSheet';
+import { LeaveButton } from '@/src/components/members/LeaveButton';
 import { MemberRow } from '@/src/components/members/MemberRow';
 import {
-  Button,
-  confirmAction,
   FloatingButton,
   MissingRecordScreen,
   RowGroup,
@@ -17,7 +16,6 @@ import {
   showOverlay,
 } from '@/src/components/ui';
 import type { ScreenProps } from '@/src/hooks/useAppNavigation';
-import { useCommand } from '@/src/hooks/useCommand';
 import { useTeam } from '@/src/hooks/useTeam';
 
 /** The members of a group or a business team. */
@@ -27,7 +25,6 @@ export function MembersScreen({
   },
 }: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation('members');
-  const { tryCommand } = useCommand();
   const details = useTeam(teamId);
   if (!details) return <MissingRecordScreen title={t('title')} />;
 
@@ -40,19 +37,6 @@ export function MembersScreen({
       ))}
     </RowGroup>
   );
-
-  async function leaveTeam(): Promise<void> {
-    if (
-      await confirmAction({
-        title: t('confirmLeave.title', { name: team.name }),
-        message: t(team.kind === 'business' ? 'confirmLeave.business' : 'confirmLeave.group'),
-        confirmLabel: t('actions.leave'),
-        isDestructive: true,
-      })
-    ) {
-      await tryCommand('membership.leave', { teamId });
-    }
-  }
 
   return (
     <Screen
@@ -67,9 +51,7 @@ export function MembersScreen({
       <ScreenScroll>
         {renderRows(currentMembers)}
         {formerMembers.length > 0 && <Section title={t('former')}>{renderRows(formerMembers)}</Section>}
-        {isCurrentMember(actor) && (
-          <Button variant="danger" icon="exit-outline" label={t('actions.leave')} onPress={leaveTeam} />
-        )}
+        {isCurrentMember(actor) && <LeaveButton details={details} />}
       </ScreenScroll>
     </Screen>
   );

@@ -19,6 +19,7 @@ interface HomeParams {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const { name } = useCurrentUser();
+  const [firstName = name] = name.split(' ');
   const today = useToday();
   const { params } = useRoute<RouteProp<{ Home: HomeParams | undefined }>>();
   const navigation = useNavigation<{ setParams(params: HomeParams): void }>();
@@ -27,7 +28,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       isHero
       overline={dayjs(today).format('dddd, D MMMM')}
-      title={t('greeting', { name })}
+      title={t('greeting', { name: firstName })}
       trailing={<NotificationBell />}
       tabs={
         <SegmentedControl

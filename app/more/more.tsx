@@ -36,8 +36,8 @@ export function MoreScreen(): ReactNode {
             icon={APPROVALS_ICON}
             tone="warning"
             title={t('approvals.title')}
-            subtitle={t('approvals.description')}
-            value={approvalCount > 0 ? t('approvals.count', { count: approvalCount }) : undefined}
+            subtitle={t(approvalCount > 0 ? 'approvals.waitingForYou' : 'approvals.description')}
+            value={approvalCount > 0 ? String(approvalCount) : undefined}
             valueColor="warning"
             hasChevron
             onPress={() => openScreen('Approvals')}

@@ -95,7 +95,6 @@ export const accountStrings = {
     },
     openingBalanceHint: 'Before the first transaction that you enter here',
     cardDetails: 'Card details',
-    optional: 'Optional',
     creditLimit: 'Credit limit',
     lastFourDigits: 'Last four digits',
     statementDay: 'Statement day',

@@ -13,7 +13,7 @@ export const balanceStrings = {
   reminded: '{{name}} was reminded',
   payment: 'Payment',
   payments: 'Payments',
-  recordPayment: 'Record a payment',
+  recordPayment: 'Record payment',
   waiting: 'Waiting for confirmation',
   noPayments: { title: 'No payments yet', message: 'When someone pays another member back, it is listed here.' },
   statuses: {
@@ -32,6 +32,8 @@ export const balanceStrings = {
     duplicate: 'This {{amount}} is probably the same as a payment already recorded. It is counted once.',
     confirm: 'Confirm',
     decline: 'Decline',
+    declineTitle: 'Decline this payment?',
+    declineMessage: 'Do this if the {{amount}} never arrived. {{name}} is told, and the balances stay as they are.',
     withdraw: 'Withdraw',
     same: 'Same payment',
     separate: 'It is another',
@@ -48,6 +50,8 @@ export const balanceStrings = {
     to: 'To',
     chooseReceiver: 'Choose who received it',
     needsConfirmation: 'It counts once {{name}} confirms it.',
+    exceedsOwnDebt: 'This is {{amount}} more than you owe.',
+    exceedsDebt: 'This is {{amount}} more than {{name}} owes.',
     proof: 'Proof',
   },
   history: {
@@ -70,6 +74,7 @@ export const balanceStrings = {
     directDebts: 'Direct debts',
     simplified: 'Debts are combined so that the group needs fewer payments. Nobody pays more in total.',
     expenses: 'Shares not yet paid',
+    covered: 'Already covered',
     moreShares: 'and {{count}} earlier',
   },
 } as const;

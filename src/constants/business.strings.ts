@@ -88,7 +88,7 @@ export const businessStrings = {
     title: 'Approvals',
     description: 'Tasks and expenses',
     waiting: 'Approvals waiting',
-    count: '{{count}} waiting',
+    waitingForYou: 'Waiting for you',
     toApprove: 'To approve',
     approvedToast: 'Approved: {{title}}',
     rejectedToast: 'Rejected: {{title}}',
@@ -109,7 +109,7 @@ export const businessStrings = {
   reports: {
     title: 'Reports',
     description: 'Spend and progress per project',
-    export: 'Export CSV',
+    export: 'Export as CSV',
     budget: 'Budget against spend',
     completed: 'Tasks completed',
     turnaround: 'Approval turnaround',

@@ -21,6 +21,7 @@ export const commonStrings = {
   more: 'More',
   choose: 'Choose',
   none: 'None',
+  optional: 'Optional',
   loading: 'Loading',
   you: 'You',
   someone: 'Someone',

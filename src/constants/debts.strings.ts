@@ -23,7 +23,7 @@ export const debtStrings = {
   },
   needsYourSignature: 'Needs your signature',
   due: 'Due {{date}}',
-  overdue: 'Overdue since {{date}}',
+  overdue: 'Was due {{date}}',
   repaid: '{{amount}} repaid',
   remaining: '{{amount}} remaining',
   progressLabel: 'Repaid so far',

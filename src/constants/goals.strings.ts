@@ -30,8 +30,6 @@ export const goalStrings = {
   contribution: {
     add: 'Add contribution',
     fromAccount: 'From {{account}}',
-    account: 'Take from',
-    noAccount: 'No account',
     accountHint: 'This lowers the balance of the account. It does not count as spending.',
     debitedAmount: 'Amount taken from the account',
     emptyTitle: 'No contributions yet',

@@ -28,6 +28,7 @@ export const groupStrings = {
     former: 'You are no longer a member. You see what names you, and can still settle up.',
     archived: 'This group is archived and cannot be changed.',
     viewer: 'You are a viewer here, so you can look but not change anything.',
+    nobodyInvited: 'Only you can see this group so far.',
     alone: 'Only you are in this group so far.',
   },
   settings: {
@@ -46,9 +47,10 @@ export const groupStrings = {
     toSettle: 'To settle',
     switch: 'Switch',
   },
-  balance: { owed: 'you are owed', owing: 'you owe', settled: 'settled up' },
+  balance: { owed: 'you are owed', owing: 'you owe', settled: 'settled up', toPay: 'to pay' },
   join: {
     title: 'Join with a code',
+    invitationTitle: 'Your invitation',
     description: 'Use the code from your invitation',
     prompt: 'Enter the code from your invitation, or paste its link.',
     preview: 'You are invited to {{teamName}}, as {{memberName}}.',

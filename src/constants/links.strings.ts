@@ -1,5 +1,4 @@
 export const linkStrings = {
-  tileLabels: { expense: 'From', income: 'Into' },
   labels: { expense: 'Paid from', income: 'Received into' },
   linkedTitles: { expense: 'Paid from {{name}}', income: 'Received into {{name}}' },
   accountAmount: { expense: 'Charged to {{name}}', income: 'Received in {{name}}' },

@@ -30,6 +30,7 @@ export const memberStrings = {
     leave: 'Leave',
   },
   invite: {
+    label: 'Invite',
     title: 'Invite {{name}}',
     submit: 'Send',
     hint: 'They join as {{name}}, with everything recorded so far.',
@@ -44,10 +45,18 @@ export const memberStrings = {
   confirmRemove: {
     title: 'Remove {{name}}?',
     message: 'Their past entries and any balance stay. They are left out of anything new.',
+    owing: '{{name}} still owes {{amount}}.',
+    owed: '{{name}} is still owed {{amount}}.',
+    repeating: 'Change any repeating expense that includes them, or it will pause.',
   },
   confirmOwner: {
     title: 'Make {{name}} the owner?',
     message: 'You become a manager. Only the new owner can hand it back.',
+  },
+  cannotLeave: {
+    owner: 'Make another member the owner before you leave.',
+    owing: 'You still owe {{amount}}. Settle up before you leave.',
+    owed: 'You are still owed {{amount}}. Settle up before you leave.',
   },
   confirmLeave: {
     title: 'Leave {{name}}?',

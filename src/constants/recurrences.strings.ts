@@ -14,6 +14,8 @@ export const recurrenceStrings = {
   add: 'Add repeating',
   repeat: 'Repeat',
   never: 'Never',
+  dueAlready_one: 'It has come due once since that date. That entry is added too.',
+  dueAlready_other: 'It has come due {{count}} times since that date. Those entries are added too.',
   frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
   defaultTitles: { expense: 'Expense', income: 'Income', refund: 'Refund', transfer: 'Transfer' },
   paidBy: 'Paid by {{name}}',

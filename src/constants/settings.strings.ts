@@ -28,7 +28,7 @@ export const settingsStrings = {
     consequences: {
       personal: 'Your login, accounts, goals, personal tasks and files are deleted for good.',
       shared:
-        'In groups, teams and debts you become "{{name}}". Balances stay, and so do the notes and files you shared.',
+        'In groups, teams and debts you become “{{name}}”. Balances stay, and so do the notes and files you shared.',
       teams: 'A group or team you own passes to another member, or is deleted if nobody is left.',
       devices: 'Your devices are signed out and cleared.',
     },

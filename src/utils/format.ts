@@ -41,6 +41,11 @@ export function formatDate(date: string): string {
   return formatWithPattern(date, isInCurrentYear(date) ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "19 Jan", for a row under a month heading, which already shows the year. */
+export function formatDateWithoutYear(date: string): string {
+  return formatWithPattern(date, 'D MMM');
+}
+
 /** "Today", "Yesterday" or "Tomorrow", otherwise as `formatDate`. */
 export function formatRelativeDate(date: string): string {
   const today = getToday();

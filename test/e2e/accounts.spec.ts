@@ -108,7 +108,7 @@ test("a month of one person's money adds up", async ({ server, openApp }) => {
     await getRow(page, 'Maple Street').click();
     await getButton(page, 'Add expense').click();
     await fillFields(page, { Amount: '1200', Note: 'Rent' });
-    await pickOption(page, 'From', 'Everyday');
+    await pickOption(page, 'Account', 'Everyday');
     await saveSheet(page);
     await getTab(page, 'Balances').click();
     await getRow(page, 'Mark paid').click();

@@ -125,7 +125,7 @@ test('a report downloads as a CSV file in which a name is not a formula', async 
   await addApprovedExpense(studio, { amount: 70_000 });
   const page = await openApp(studio.manager, '/more/reports');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export CSV').click()]);
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export as CSV').click()]);
 
   const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
   expect(download.suggestedFilename()).toMatch(/\.csv$/);

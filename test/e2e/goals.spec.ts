@@ -30,7 +30,7 @@ test('deleting a contribution deletes the transaction that debited its account',
   const listTransactions = async () => (await user.pullView()).listAll('transaction');
   const page = await openApp(user, `/finance/goal/${await createGoal(user)}`);
   await enterContribution(page, '200');
-  await pickOption(page, 'Take from', 'Everyday');
+  await pickOption(page, 'Account', 'Everyday');
   await getButton(page, 'Save').click();
   await expect.poll(listTransactions).toMatchObject([{ amount: 20_000, purpose: 'goal' }]);
 

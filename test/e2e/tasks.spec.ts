@@ -60,7 +60,7 @@ test('check 7: a task dragged to Done is submitted, and its history lists the su
   const managerPage = await openApp(studio.manager, '/more/approvals');
   await getVisibleText(managerPage, 'Write copy').click();
   await expect(managerPage).toHaveURL(new RegExp(`/task/${taskId}`));
-  await getButton(managerPage, 'Approve').click();
+  await getButton(managerPage, /^Approve:/).click();
 
   await getCard(memberPage, 'Write copy').click();
   await expect(getVisibleText(memberPage, 'Mia approved it')).toBeVisible();

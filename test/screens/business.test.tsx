@@ -36,7 +36,7 @@ describe('More', () => {
 
     await renderApp(api, studio.manager, '/more');
 
-    expect(await screen.findByText('2 waiting')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Approvals/ })).toHaveTextContent(/Waiting for you2/);
   });
 
   test('opens Settings from the profile row', async () => {
@@ -209,7 +209,7 @@ describe('Reports', () => {
 
     await pressButton('Project: Fair');
     await pressControl('radio', /Website/);
-    await pressButton('Export CSV');
+    await pressButton('Export as CSV');
 
     expect(shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ mime: 'text/csv', content: expect.stringContaining('Website,Budget,Limit,1000.00') })

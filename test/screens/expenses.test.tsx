@@ -27,6 +27,13 @@ describe('the expense form', () => {
     expect(screen.getAllByText('$33.33')).toHaveLength(2);
   });
 
+  test('a note that is the name of a category selects it', async () => {
+    await startExpense('100');
+    await fillField('Note', 'groceries');
+
+    expect(await screen.findByRole('checkbox', { name: 'Groceries' })).toBeChecked();
+  });
+
   test('exact shares a cent over block saving', async () => {
     await startExpense('10');
     await pressControl('tab', 'Exact');
@@ -117,10 +124,28 @@ test('"Why?" lists the shares behind a debt', async () => {
   expect(await screen.findByText('Paint')).toBeOnTheScreen();
 });
 
+test('"Why?" subtracts the paid part of a share', async () => {
+  await addExpense(ana, group, { amount: 6000 });
+  await addPayment(ana, group, { from: 'Ben', to: 'Ana', amount: 500 });
+  await renderApp(api, ben, `/groups/group/${group.id}?tab=balances`);
+  await pressButton(/^You owe Ana/);
+  expect(await screen.findByText('Already covered')).toBeOnTheScreen();
+});
+
+test('a payment above the debt shows the excess', async () => {
+  await addExpense(ana, group, { amount: 6000, split: ['Ben'] });
+  await renderApp(api, ben, `/groups/group/${group.id}?tab=balances`);
+  await pressButton(/^Mark paid/);
+  await fillField('Amount', '600');
+  expect(await screen.findByText('This is $540.00 more than you owe.')).toBeOnTheScreen();
+});
+
 test('a declined claim stays in the list of payments', async () => {
   await addPayment(ben, group, { from: 'Ben', to: 'Ana', amount: 3000 });
   await renderApp(api, ana, `/groups/group/${group.id}/payments`);
   await pressButton(/Ben paid you/);
+  await pressButton('Decline');
+  await screen.findByText('Decline this payment?');
   await pressButton('Decline');
   await pressButton('Back');
   expect(await screen.findByText(/· Declined/)).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { FakeApi } from '@/test/support/fakeApi';
-import { addExpense, createGroup } from '@/test/support/groups';
+import { addExpense, addPayment, createGroup } from '@/test/support/groups';
 import { createSpendingHistory } from '@/test/support/insights';
 import { fillField, pressButton, pressControl, renderApp } from './renderApp';
 
@@ -16,16 +15,10 @@ const findButton = (name) => screen.findByRole('button', { name });
 
 async function receiveClaims(claimCount) {
   const ben = await fakeApi.signUp('Ben');
-  const { id: teamId, memberIds } = await createGroup(user, [ben]);
+  const group = await createGroup(user, [ben]);
+  await addExpense(user, group, { amount: 10_000 });
   for (let index = 1; index <= claimCount; index++) {
-    const parties = { fromId: memberIds.Ben, toId: memberIds.Ana };
-    await ben.runCommand('settlement.create', {
-      id: randomUUID(),
-      teamId,
-      ...parties,
-      amount: index * 100,
-      date: '2026-03-01',
-    });
+    await addPayment(ben, group, { from: 'Ben', to: 'Ana', amount: index * 100 });
   }
 }
 
@@ -64,6 +57,23 @@ test.each(['Split a bill', /Create first account/, /Create first goal/])(
     expect(await findButton('Save')).toBeOnTheScreen();
   }
 );
+
+test('"Split a bill" continues from a first group to its expense form', async () => {
+  await renderApp(fakeApi, user);
+  await pressButton('Split a bill');
+  await fillField('Group name', 'Flat 4');
+  await fillField('Person 1', 'Ben');
+  await pressButton('Save');
+  expect(await screen.findByRole('heading', { name: 'New expense' })).toBeOnTheScreen();
+});
+
+test('the pending actions list a group debt less the payments that await confirmation', async () => {
+  const group = await createGroup(user, [await fakeApi.signUp('Ben')]);
+  await addExpense(user, group, { amount: 5_000, paidBy: 'Ben' });
+  await addPayment(user, group, { from: 'Ana', to: 'Ben', amount: 1_000 });
+  await renderApp(fakeApi, user);
+  expect(await findButton(/Settle up/)).toHaveTextContent(/\$15\.00/);
+});
 
 test('confirming the only claim empties the pending actions', async () => {
   await receiveClaims(1);

@@ -22,7 +22,7 @@ describe('a new expense', () => {
     await renderApp(api, ana, `/groups/group/${group.id}`);
     await pressButton('Add expense');
     await fillField('Amount', '100');
-    await pressButton('From: No account');
+    await pressButton('Account: Optional');
     await pressControl('radio', new RegExp(accountName));
   }
 
@@ -38,7 +38,7 @@ describe('a new expense', () => {
     await pressButton('Save');
     await pressButton('Add expense');
 
-    expect(await screen.findByRole('button', { name: 'From: Everyday' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Account: Everyday' })).toBeOnTheScreen();
   });
 
   test('debits nothing once someone else is the payer', async () => {
@@ -157,7 +157,7 @@ describe('a payment to me', () => {
   async function markPaidIntoBank() {
     await renderApp(api, ana, `/groups/group/${group.id}?tab=balances`);
     await pressButton(/^Mark paid/);
-    await pressButton('Received into: No account');
+    await pressButton('Received into: Optional');
     await pressControl('radio', /Everyday/);
     await pressButton('Save');
   }

@@ -185,13 +185,13 @@ describe('the detail screen', () => {
     await pressButton('Submit for approval');
 
     expect(await screen.findByText('Submitted')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Approve:/ })).toBeNull();
   });
 
   test('lets a manager approve', async () => {
     await openTask(studio.manager, await addFinishedTask(studio));
 
-    await pressButton('Approve');
+    await pressButton(/^Approve:/);
 
     expect(await screen.findByText('You approved it')).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('the detail screen', () => {
   test('lets a manager reject with a note', async () => {
     await openTask(studio.manager, await addFinishedTask(studio, { column: 'In progress' }));
 
-    await pressButton('Reject with note');
+    await pressButton(/^Reject with note:/);
     await fillField('Note', 'Add the prices');
     await pressButton('Reject');
 

@@ -17,7 +17,7 @@ export const SCREEN_LINKS = [
     screenName: 'Group',
     path: '/groups/group/:groupId?tab=balances',
     title: 'Maple Street',
-    sheetButtons: ['Record a payment', /^Cleo owes you/],
+    sheetButtons: ['Record payment', /^Cleo owes you/],
   },
   { screenName: 'Group', path: '/groups/group/:groupId?tab=insights', title: 'Maple Street' },
   { screenName: 'ExpenseSearch', path: '/groups/group/:groupId/search', title: 'Search expenses' },

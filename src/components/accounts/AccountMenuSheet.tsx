@@ -44,7 +44,7 @@ export function AccountMenuSheet({ account }: { account: Account }): ReactNode {
           onPress: () => showOverlay(<MatchBalanceSheet account={account} />),
         },
         !archived && {
-          icon: 'document-attach-outline',
+          icon: 'download-outline',
           label: t('menu.import'),
           onPress: () => openScreen('StatementImport', { accountId: id }),
         },

@@ -27,13 +27,13 @@ function CardFields({
 }: {
   control: Control<z.input<typeof accountFormSchema>, unknown, AccountDraft>;
 }): ReactNode {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'common']);
   return (
     <Section
       title={t('form.cardDetails')}
       trailing={
         <Text variant="caption" color="muted">
-          {t('form.optional')}
+          {t('common:optional')}
         </Text>
       }
     >

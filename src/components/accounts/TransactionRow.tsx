@@ -8,7 +8,7 @@ import { ACCOUNT_CAPTION_LENGTH } from '@/src/constants/accounts.config';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useTransactionLink } from '@/src/hooks/useLinks';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
-import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatSignedMoney, joinDetails } from '@/src/utils/format';
 import { describeBalance } from './accountAppearance';
 import { EditTransactionSheet } from './EditTransactionSheet';
 import { useDeleteTransaction } from './useDeleteTransaction';
@@ -52,7 +52,7 @@ export function TransactionRow({ transaction, runningBalance }: TransactionRowPr
     >
       <ListRow
         {...description}
-        subtitle={joinDetails(formatDate(transaction.date), detail)}
+        subtitle={joinDetails(formatDateWithoutYear(transaction.date), detail)}
         isPending={isPending}
         footer={review && <Badge tone="warning" label={t('row.needsReview')} />}
         value={formatSignedMoney(signedAmount, account.currency)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account, Transaction } from '@/core/accounts/records';
 import { getEntryType, getSignedAmount } from '@/core/accounts/transactions';
-import { Card, IconTile, Inline, LeadAmount, PendingSyncLabel, Stack, Text } from '@/src/components/ui';
+import { Card, CardHeading, LeadAmount, PendingSyncLabel } from '@/src/components/ui';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import { formatDate, formatSignedMoney, joinDetails } from '@/src/utils/format';
 import { useTransactionDescription } from './useTransactionDescription';
@@ -21,17 +21,16 @@ export function TransactionSummaryCard({
   const signedAmount = getSignedAmount(transaction);
   return (
     <Card>
-      <Inline gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <Stack grows>
-          <Text variant="heading" selectable>
-            {title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(formatDate(transaction.date), t(`entryTypes.${getEntryType(transaction)}`), category?.name)}
-          </Text>
-        </Stack>
-      </Inline>
+      <CardHeading
+        icon={icon}
+        tone={tone}
+        title={title}
+        subtitle={joinDetails(
+          formatDate(transaction.date),
+          t(`entryTypes.${getEntryType(transaction)}`),
+          category?.name
+        )}
+      />
       <LeadAmount color={signedAmount > 0 ? 'positive' : 'text'}>
         {formatSignedMoney(signedAmount, account.currency)}
       </LeadAmount>

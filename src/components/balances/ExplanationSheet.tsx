@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutstandingShareRow } from '@/src/components/expenses/OutstandingShareRow';
@@ -16,6 +17,9 @@ export function ExplanationSheet({ group, memberId }: { group: TeamDetails; memb
   const { id: teamId, currency } = group.team;
   const { shareTotal, paidTotal, sentTotal, receivedTotal, directDebts } = useBalanceExplanation(teamId, memberId);
   const shares = useOutstandingShares(teamId, memberId);
+  const remainingAmount = shareTotal - paidTotal - sentTotal + receivedTotal;
+  // The oldest share is listed in full even if it is partly paid.
+  const coveredAmount = sumBy(shares, 'amount') - remainingAmount;
 
   return (
     <Sheet title={t('explanation.title')}>
@@ -34,7 +38,7 @@ export function ExplanationSheet({ group, memberId }: { group: TeamDetails; memb
           <Divider />
           <KeyValueRow
             label={t('explanation.total')}
-            value={formatMoney(shareTotal - paidTotal - sentTotal + receivedTotal, currency)}
+            value={formatMoney(remainingAmount, currency)}
             valueColor="negative"
           />
         </Stack>
@@ -71,6 +75,9 @@ export function ExplanationSheet({ group, memberId }: { group: TeamDetails; memb
             <Text color="muted" align="center">
               {t('explanation.moreShares', { count: shares.length - MAX_SHARE_COUNT })}
             </Text>
+          )}
+          {coveredAmount > 0 && (
+            <KeyValueRow label={t('explanation.covered')} value={formatMoney(-coveredAmount, currency)} />
           )}
         </Section>
       )}

@@ -76,7 +76,7 @@ export function GroupBalances({ group }: { group: TeamDetails }): ReactNode {
         >
           <RowGroup>
             {payments.slice(0, RECENT_PAYMENT_COUNT).map((payment) => (
-              <PaymentRow key={payment.id} payment={payment} group={group} />
+              <PaymentRow key={payment.id} payment={payment} group={group} showsYear />
             ))}
           </RowGroup>
         </Section>

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useBusinessExpenses } from '@/src/hooks/useBusiness';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import type { TeamDetails } from '@/src/hooks/useTeam';
-import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatMoney, joinDetails } from '@/src/utils/format';
 import { TONES } from '@/src/constants/theme';
 import type { Category } from '@/core/categories/records';
 import { APPROVAL_STATUS_TONES } from './businessAppearance';
@@ -34,7 +34,7 @@ function BusinessExpenseRow({ expense, details }: { expense: BusinessExpense; de
     <ListRow
       {...getCategoryAppearance(category)}
       title={getBusinessExpenseTitle(expense, category)}
-      subtitle={joinDetails(formatDate(expense.date), details.getMemberName(expense.payerId))}
+      subtitle={joinDetails(formatDateWithoutYear(expense.date), details.getMemberName(expense.payerId))}
       isPending={useIsPending('businessExpense', expense.id)}
       value={formatMoney(expense.teamAmount, details.team.currency)}
       valueColor={countsTowardBudget(expense) ? 'text' : TONES[APPROVAL_STATUS_TONES[approvalStatus]].foreground}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Approval } from '@/core/business/approvalQueue';
 import { RejectSheet } from '@/src/components/tasks/RejectSheet';
-import { Button, Inline, showOverlay } from '@/src/components/ui';
+import { Button, ButtonRow, showOverlay } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 import { showToast } from '@/src/hooks/useToast';
 
@@ -26,9 +26,8 @@ export function DecisionButtons({ recordType, id, version, title, isDisabled }: 
   }
 
   return (
-    <Inline gap="sm" align="stretch">
+    <ButtonRow>
       <Button
-        grows
         isSmall
         label={t('tasks:approval.approve')}
         accessibilityLabel={t('common:labelledValue', { label: t('tasks:approval.approve'), value: title })}
@@ -36,7 +35,6 @@ export function DecisionButtons({ recordType, id, version, title, isDisabled }: 
         onPress={approveRecord}
       />
       <Button
-        grows
         isSmall
         variant="danger"
         label={t('tasks:approval.rejectWithNote')}
@@ -44,6 +42,6 @@ export function DecisionButtons({ recordType, id, version, title, isDisabled }: 
         isDisabled={isDisabled}
         onPress={() => showOverlay(<RejectSheet onReject={rejectRecord} />)}
       />
-    </Inline>
+    </ButtonRow>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { CategoryKind } from '@/core/categories/records';
 import { useFormField, type FormFieldProps } from '@/src/components/form';
 import { Chip, ChipRow, pickOption, showOverlay } from '@/src/components/ui';
@@ -8,7 +9,8 @@ import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { getCategoryAppearance, toCategoryOptions } from './categoryAppearance';
 import { CategorySheet } from './CategorySheet';
 
-const CHIP_COUNT = 3;
+/** In a narrower window, a third chip would push "More" out of view. */
+const MIN_WIDTH_FOR_THREE_CHIPS = 375;
 const NEW_CATEGORY = 'new';
 
 interface CategoryChipsProps {
@@ -27,7 +29,9 @@ export function FormCategoryChips<Values extends FieldValues>({
   const { t } = useTranslation(['categories', 'common']);
   const { value, setValue } = useFormField<Values, string | null>({ control, name });
   const categories = useCategoryList(teamId, kind).filter(({ id, archived }) => !archived || id === value);
-  const selectedFromMore = categories.slice(CHIP_COUNT).filter(({ id }) => id === value);
+  const { width, fontScale } = useWindowDimensions();
+  const chipCount = width / fontScale < MIN_WIDTH_FOR_THREE_CHIPS ? 2 : 3;
+  const selectedFromMore = categories.slice(chipCount).filter(({ id }) => id === value);
 
   async function pickCategory(): Promise<void> {
     const picked = await pickOption({
@@ -44,7 +48,7 @@ export function FormCategoryChips<Values extends FieldValues>({
 
   return (
     <ChipRow>
-      {[...selectedFromMore, ...categories].slice(0, CHIP_COUNT).map((category) => (
+      {[...selectedFromMore, ...categories].slice(0, chipCount).map((category) => (
         <Chip
           key={category.id}
           role="checkbox"

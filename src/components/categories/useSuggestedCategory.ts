@@ -8,7 +8,8 @@ export function useSuggestedCategory<Values extends FieldValues>(
   suggestedId: string | null
 ): void {
   const { value, setValue } = useFormField<Values, string | null>(fieldProps);
-  const lastSuggestedId = useRef<string | null>(null);
+  // The initial suggestion is not applied, so that opening an entry for editing changes nothing.
+  const lastSuggestedId = useRef(suggestedId);
   const lastAppliedId = useRef<string | null>(null);
 
   useEffect(() => {

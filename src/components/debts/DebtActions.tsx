@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canActAsLender, canRemind, canSendDebt, needsSignature } from '@/core/debts/permissions';
 import { isOutstanding } from '@/core/debts/status';
-import { Button, Inline, Notice, showOverlay, Stack } from '@/src/components/ui';
+import { Button, ButtonRow, Notice, showOverlay } from '@/src/components/ui';
 import type { DebtDetails } from '@/src/hooks/useDebtList';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
 import { DisputeSheet } from './DisputeSheet';
@@ -37,13 +37,11 @@ export function DebtActions({ details }: { details: DebtDetails }): ReactNode {
         <Button label={t('payments.record')} onPress={() => showOverlay(<DebtPaymentSheet details={details} />)} />
       )}
       {secondaryActions.length > 0 && (
-        <Inline gap="sm" wraps>
+        <ButtonRow>
           {secondaryActions.map((action) => (
-            <Stack key={action.label} style={{ flexGrow: 1, flexShrink: 1 }}>
-              <Button variant="outline" isSmall {...action} />
-            </Stack>
+            <Button key={action.label} variant="outline" isSmall {...action} />
           ))}
-        </Inline>
+        </ButtonRow>
       )}
     </>
   );

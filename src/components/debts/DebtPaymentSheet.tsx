@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormAttachmentField } from '@/src/components/attachments';
 import { FormAmountInput, FormDateField, FormSheet } from '@/src/components/form';
+import { Inline } from '@/src/components/ui';
 import { useUploads } from '@/src/hooks/useAttachments';
 import { useCommand } from '@/src/hooks/useCommand';
 import type { DebtDetails } from '@/src/hooks/useDebtList';
@@ -33,7 +34,9 @@ export function DebtPaymentSheet({ details: { debt, remainingAmount } }: { detai
   return (
     <FormSheet title={t('payments.record')} form={form} onSubmit={savePayment}>
       <FormAmountInput control={form.control} name="amount" currency={currency} autoFocus />
-      <FormDateField control={form.control} name="date" label={t('common:date')} />
+      <Inline>
+        <FormDateField control={form.control} name="date" label={t('common:date')} isTile />
+      </Inline>
       <FormAttachmentField control={form.control} name="files" label={t('proof')} />
     </FormSheet>
   );

@@ -15,7 +15,9 @@ export function DebtSummaryCard({ details, children }: PropsWithChildren<{ detai
   return (
     <Card>
       <Stack>
-        <Text color="muted">{t(`headings.${direction}`, { name: otherPartyName })}</Text>
+        <Text variant="caption" color="muted">
+          {t(`headings.${direction}`, { name: otherPartyName })}
+        </Text>
         <LeadAmount>{formatMoney(amount, currency)}</LeadAmount>
       </Stack>
       <DebtBadges debt={debt} />

@@ -9,7 +9,7 @@ import type { ColorToken } from '@/src/constants/theme';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import type { TeamDetails } from '@/src/hooks/useTeam';
-import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatMoney, joinDetails } from '@/src/utils/format';
 
 export function getExpenseTitle(expense: Expense, category: Category | undefined): string {
   return expense.note || category?.name || t(expense.isRefund ? 'expenses:refund' : 'expenses:expense');
@@ -57,7 +57,7 @@ export function ExpenseRow({ expense, group }: { expense: Expense; group: TeamDe
       {...getCategoryAppearance(category)}
       {...describeEffect(expense, group)}
       title={getExpenseTitle(expense, category)}
-      subtitle={joinDetails(formatDate(expense.date), describePayers(expense, group))}
+      subtitle={joinDetails(formatDateWithoutYear(expense.date), describePayers(expense, group))}
       isPending={useIsPending('expense', expense.id)}
       onPress={() => openScreen('Expense', { expenseId: expense.id })}
     />

@@ -11,7 +11,6 @@ import {
   OptionFilter,
   Screen,
   SearchField,
-  Stack,
 } from '@/src/components/ui';
 import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useExpenseSearch, type ExpenseFilter } from '@/src/hooks/useGroupLedger';
@@ -40,14 +39,21 @@ export function ExpenseSearch({
       title={t('search.title')}
       subtitle={group.team.name}
       tabs={
-        <Stack gap="xs">
-          <SearchField
-            label={t('search.placeholder')}
-            value={filter.query}
-            onChangeText={(query) => updateFilter({ query })}
-            autoFocus={Object.values(initialFilter).every((value) => value === undefined)}
-          />
+        <SearchField
+          label={t('search.placeholder')}
+          value={filter.query}
+          onChangeText={(query) => updateFilter({ query })}
+          autoFocus={Object.values(initialFilter).every((value) => value === undefined)}
+        />
+      }
+    >
+      <MonthList
+        items={expenses}
+        renderRow={(expense) => <ExpenseRow expense={expense} group={group} />}
+        formatMonthTotal={(month) => formatMoney(totalsByMonth.get(month) ?? 0, group.team.currency)}
+        header={
           <ChipRow wraps>
+            <DateRangeFilter value={filter.dateRange} onChange={(dateRange) => updateFilter({ dateRange })} />
             <OptionFilter
               label={t('common:category')}
               options={toCategoryOptions(categories)}
@@ -60,7 +66,6 @@ export function ExpenseSearch({
               value={filter.memberId}
               onChange={(memberId) => updateFilter({ memberId })}
             />
-            <DateRangeFilter value={filter.dateRange} onChange={(dateRange) => updateFilter({ dateRange })} />
             {STATUSES.map((status) => (
               <Chip
                 key={status}
@@ -71,13 +76,7 @@ export function ExpenseSearch({
               />
             ))}
           </ChipRow>
-        </Stack>
-      }
-    >
-      <MonthList
-        items={expenses}
-        renderRow={(expense) => <ExpenseRow expense={expense} group={group} />}
-        formatMonthTotal={(month) => formatMoney(totalsByMonth.get(month) ?? 0, group.team.currency)}
+        }
         emptyState={
           <EmptyState
             icon="search-outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Expense } from '@/core/expenses/records';
 import { getCategoryAppearance } from '@/src/components/categories/categoryAppearance';
-import { Card, Divider, IconTile, Inline, LeadAmount, PendingSyncLabel, Stack, Text } from '@/src/components/ui';
+import { Card, CardHeading, Divider, LeadAmount, PendingSyncLabel, Stack, Text } from '@/src/components/ui';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { formatDate, formatMoney, joinDetails, toDecimalText } from '@/src/utils/format';
@@ -16,17 +16,11 @@ export function ExpenseSummaryCard({ expense, group }: { expense: Expense; group
   const convertedAmount = formatMoney(Math.abs(expense.groupAmount), group.team.currency);
   return (
     <Card>
-      <Inline gap="md">
-        <IconTile {...getCategoryAppearance(category)} />
-        <Stack grows>
-          <Text variant="heading" selectable>
-            {getExpenseTitle(expense, category)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(formatDate(expense.date), category?.name, isRefund && t('refund'))}
-          </Text>
-        </Stack>
-      </Inline>
+      <CardHeading
+        {...getCategoryAppearance(category)}
+        title={getExpenseTitle(expense, category)}
+        subtitle={joinDetails(formatDate(expense.date), category?.name, isRefund && t('refund'))}
+      />
       <Stack>
         <LeadAmount>{formatMoney(expense.amount, currency)}</LeadAmount>
         {currency !== group.team.currency && (

@@ -61,14 +61,20 @@ function FormPickerField<Values extends FieldValues, Value>({
   );
 }
 
+/** If there is a `placeholder`, it is shown for null instead of that option's label. */
 export function FormSelectField<Values extends FieldValues>({
   options,
   ...props
 }: FormFieldProps<Values, string | number | null> &
   PickerAppearance & { options: readonly Option<string | number | null>[] }): ReactNode {
+  function formatValue(value: string | number | null): string | undefined {
+    if (value === null && props.placeholder !== undefined) return undefined;
+    return options.find((option) => option.value === value)?.label;
+  }
+
   return (
     <FormPickerField<Values, string | number>
-      formatValue={(value) => options.find((option) => option.value === value)?.label}
+      formatValue={formatValue}
       pickValue={(value) => pickOption({ title: props.label, options, value })}
       {...props}
     />

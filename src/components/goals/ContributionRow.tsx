@@ -4,7 +4,7 @@ import type { Contribution } from '@/core/goals/records';
 import { confirmAction, IconButton, ListRow } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
-import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatMoney, joinDetails } from '@/src/utils/format';
 
 export function ContributionRow({
   contribution,
@@ -37,7 +37,7 @@ export function ContributionRow({
       tone="positive"
       title={amount}
       subtitle={joinDetails(
-        formatDate(contribution.date),
+        formatDateWithoutYear(contribution.date),
         account && t('contribution.fromAccount', { account: account.name })
       )}
       isPending={useIsPending('contribution', contribution.id)}

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Goal } from '@/core/goals/records';
-import { toAccountOptions } from '@/src/components/accounts/accountAppearance';
-import { FormAmountInput, FormDateField, FormNumberField, FormSelectField, FormSheet } from '@/src/components/form';
+import { FormAmountInput, FormDateField, FormNumberField, FormSheet } from '@/src/components/form';
+import { FormAccountField } from '@/src/components/links/AccountChoiceFields';
 import { Inline, Notice } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -26,7 +26,6 @@ export function ContributionSheet({ goal }: { goal: Goal }): ReactNode {
   const { control } = form;
   const accountId = useWatch({ control, name: 'accountId' });
   const debitedAccount = accounts.find((account) => account.id === accountId);
-  const accountOptions = [{ value: null, label: t('contribution.noAccount') }, ...toAccountOptions(accounts)];
 
   return (
     <FormSheet
@@ -36,16 +35,8 @@ export function ContributionSheet({ goal }: { goal: Goal }): ReactNode {
     >
       <FormAmountInput control={control} name="amount" currency={goal.currency} autoFocus />
       <Inline gap="sm" align="flex-start">
+        <FormAccountField control={control} name="accountId" accounts={accounts} kind="expense" isTile />
         <FormDateField control={control} name="date" label={t('common:date')} isTile />
-        {accounts.length > 0 && (
-          <FormSelectField
-            control={control}
-            name="accountId"
-            label={t('contribution.account')}
-            options={accountOptions}
-            isTile
-          />
-        )}
       </Inline>
       {debitedAccount && debitedAccount.currency !== goal.currency && (
         <FormNumberField

@@ -29,7 +29,9 @@ export function GoalSummaryCard({ goal }: { goal: Goal }): ReactNode {
     <Card>
       <Stack>
         <Inline gap="sm" justify="space-between">
-          <Text color="muted">{t('saved')}</Text>
+          <Text variant="caption" color="muted">
+            {t('saved')}
+          </Text>
           {isReached && <Badge icon="checkmark" tone="positive" label={t('reached')} />}
           {!isReached && deadline !== null && <DeadlineBadge deadline={deadline} />}
         </Inline>
@@ -38,7 +40,9 @@ export function GoalSummaryCard({ goal }: { goal: Goal }): ReactNode {
       </Stack>
       <GoalProgressBar goal={goal} />
       <Inline gap="xs" justify="space-between" wraps>
-        <Text variant="captionStrong">{t('percentComplete', { percent })}</Text>
+        <Text variant="caption" color="muted">
+          {t('percentComplete', { percent })}
+        </Text>
         <Text variant="captionStrong">{t('remaining', { amount: formatMoney(remainingAmount, currency) })}</Text>
       </Inline>
       {isPending && <PendingSyncLabel />}

@@ -7,12 +7,12 @@ import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useBalances } from '@/src/hooks/useBalances';
 import { useIsPending } from '@/src/hooks/useRecordView';
 import { useTeams, type TeamDetails } from '@/src/hooks/useTeam';
-import { formatMoney } from '@/src/utils/format';
+import { formatMoney, joinDetails } from '@/src/utils/format';
 import { BALANCE_COLORS, describeTeam, getBalanceDirection, TEAM_ICONS } from './groupAppearance';
 import { NewGroupSheet } from './NewGroupSheet';
 
 function GroupRow({ group }: { group: TeamDetails }): ReactNode {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'common']);
   const { openScreen } = useAppNavigation();
   const { team, actor } = group;
   const balance = useBalances(team.id).get(actor.id) ?? 0;
@@ -21,7 +21,11 @@ function GroupRow({ group }: { group: TeamDetails }): ReactNode {
     <ListRow
       icon={TEAM_ICONS[team.kind]}
       title={team.name}
-      subtitle={isCurrentMember(actor) ? describeTeam(group) : t('formerMember')}
+      subtitle={
+        isCurrentMember(actor)
+          ? joinDetails(team.archived && t('common:archived'), describeTeam(group))
+          : t('formerMember')
+      }
       isPending={useIsPending('team', team.id)}
       value={balance === 0 ? undefined : formatMoney(Math.abs(balance), team.currency)}
       valueColor={BALANCE_COLORS[direction]}
@@ -58,9 +62,10 @@ export function GroupList(): ReactNode {
       ))}
     </RowGroup>
   );
+  if (activeGroups.length === 0) return pastGroups.length > 0 ? renderRows(pastGroups) : <NoGroupsCard />;
   return (
     <>
-      {activeGroups.length > 0 ? renderRows(activeGroups) : <NoGroupsCard />}
+      {renderRows(activeGroups)}
       {pastGroups.length > 0 && <Section title={t('past')}>{renderRows(pastGroups)}</Section>}
     </>
   );

@@ -13,7 +13,8 @@ import { newGroupFormSchema } from '@/src/validation/groups';
 
 const GROUP_KINDS = ['household', 'friends'] as const;
 
-export function NewGroupSheet(): ReactNode {
+/** Creates a group and opens it. */
+export function NewGroupSheet({ onCreate }: { onCreate?: (teamId: string) => void }): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
   const { currency } = useCurrentUser();
   const { runCommand } = useCommand();
@@ -34,6 +35,7 @@ export function NewGroupSheet(): ReactNode {
       members: people.map(({ name }) => ({ id: createId(), name })),
     });
     openScreen('Group', { teamId });
+    onCreate?.(teamId);
   }
 
   return (
@@ -65,6 +67,7 @@ export function NewGroupSheet(): ReactNode {
               placeholder={t('form.personPlaceholder')}
               autoCapitalize="words"
               returnKeyType="next"
+              submitBehavior="submit"
               onSubmitEditing={() => form.setFocus(`people.${index + 1}.name`)}
             />
           ))}

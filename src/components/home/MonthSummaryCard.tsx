@@ -21,6 +21,7 @@ function BalanceTiles(): ReactNode {
   const { openTab } = useAppNavigation();
   const user = useCurrentUser();
   const netWorths = useNetWorth();
+  const zeroCurrency = netWorths.find(({ parts }) => parts.owedToMe || parts.owedByMe)?.currency ?? user.currency;
   return (
     <Inline gap="sm" align="stretch" wraps>
       {BALANCE_TILES.map(({ part, labelKey, tone }) => {
@@ -33,7 +34,7 @@ function BalanceTiles(): ReactNode {
             key={part}
             label={t(labelKey)}
             tone={isSettled ? 'neutral' : tone}
-            values={isSettled ? [formatMoney(0, user.currency)] : values}
+            values={isSettled ? [formatMoney(0, zeroCurrency)] : values}
             onPress={() => openTab('Groups')}
           />
         );

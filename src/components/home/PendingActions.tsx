@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CardBillRow } from '@/src/components/accounts/CardBillRow';
 import { ApprovalRow } from '@/src/components/business/ApprovalRow';
 import { DebtRow } from '@/src/components/debts/DebtRow';
+import { GroupDebtRow } from '@/src/components/groups/GroupDebtRow';
 import { LinkReviewRow } from '@/src/components/links/LinkReviewRow';
 import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { ClaimToDecideRow } from '@/src/components/payments/ClaimToDecideRow';
@@ -11,6 +12,7 @@ import { LinkButton, ListRow, RowGroup, Section } from '@/src/components/ui';
 import { useDueCardBills } from '@/src/hooks/useAccounts';
 import { useWaitingApprovals } from '@/src/hooks/useApprovals';
 import { useDebtsToSign } from '@/src/hooks/useDebtList';
+import { useGroupDebts } from '@/src/hooks/useGroupDebts';
 import { useLinkReviews } from '@/src/hooks/useLinks';
 import { useClaimsToDecide } from '@/src/hooks/usePayments';
 import { useReceivedInvites } from '@/src/hooks/useReceivedInvites';
@@ -25,6 +27,7 @@ export function PendingActions(): ReactNode {
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
   const invites = useReceivedInvites();
   const claims = useClaimsToDecide();
+  const groupDebts = useGroupDebts();
   const bills = useDueCardBills();
   const reviews = useLinkReviews();
   const debts = useDebtsToSign();
@@ -35,6 +38,7 @@ export function PendingActions(): ReactNode {
     ...invites.map((invite) => <ReceivedInviteRow key={invite.memberId} invite={invite} />),
     ...claims.map(({ claim, group }) => <ClaimToDecideRow key={claim.id} claim={claim} group={group} />),
     ...bills.map((bill) => <CardBillRow key={bill.account.id} bill={bill} />),
+    ...groupDebts.map((debt) => <GroupDebtRow key={debt.team.id} debt={debt} />),
     ...reviews.map((review) => <LinkReviewRow key={review.transaction.id} review={review} />),
     ...debts.map((debt) => <DebtRow key={debt.id} debt={debt} />),
     ...tasks.map((task) => <TaskRow key={task.id} task={task} />),

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TransactionSheet } from '@/src/components/accounts/TransactionSheet';
 import { TransferSheet } from '@/src/components/accounts/TransferSheet';
 import { NewExpenseSheet } from '@/src/components/expenses/NewExpenseSheet';
 import { NewGroupSheet } from '@/src/components/groups/NewGroupSheet';
 import { pickTeam } from '@/src/components/groups/TeamSwitcher';
-import { Card, IconTile, Inline, showOverlay, Text, type IconName } from '@/src/components/ui';
+import { Card, IconTile, Inline, showOverlay, Text, useOverlay, type IconName } from '@/src/components/ui';
+import { promptForValue } from '@/src/components/ui/overlay';
 import type { Tone } from '@/src/constants/theme';
-import { useTeams } from '@/src/hooks/useTeam';
+import { useTeam, useTeams } from '@/src/hooks/useTeam';
 
 interface QuickActionProps {
   icon: IconName;
@@ -27,12 +28,28 @@ function QuickAction({ icon, tone, label, onPress }: QuickActionProps): ReactNod
   );
 }
 
+function FirstExpenseSheet({ teamId }: { teamId: string }): ReactNode {
+  const { close } = useOverlay();
+  const group = useTeam(teamId);
+  // With nobody to split with, the group's screen offers to add a person instead.
+  const canSplit = group !== undefined && group.currentMembers.length > 1;
+  useEffect(() => {
+    if (!canSplit) close();
+  }, [canSplit, close]);
+  return canSplit && <NewExpenseSheet group={group} />;
+}
+
+async function splitFirstBill(): Promise<void> {
+  const teamId = await promptForValue<string>((onCreate) => <NewGroupSheet onCreate={onCreate} />);
+  if (teamId) await showOverlay(<FirstExpenseSheet teamId={teamId} />);
+}
+
 export function QuickActions(): ReactNode {
   const { t } = useTranslation('home');
   const groups = useTeams('group').filter(({ canEdit }) => canEdit);
 
   async function splitBill(): Promise<void> {
-    if (groups.length === 0) return showOverlay(<NewGroupSheet />);
+    if (groups.length === 0) return splitFirstBill();
     const group = await pickTeam(t('actions.chooseGroup'), groups);
     if (group) await showOverlay(<NewExpenseSheet group={group} />);
   }

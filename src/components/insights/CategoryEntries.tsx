@@ -9,7 +9,7 @@ import { EmptyState, ListRow, MonthList, Screen } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useCashFlowEntries } from '@/src/hooks/useInsights';
 import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
-import { formatDate, formatMoney, formatMonth, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatMoney, formatMonth, joinDetails } from '@/src/utils/format';
 import { getCategoryName } from './CategoryBreakdown';
 
 interface EntryRowProps {
@@ -27,7 +27,7 @@ function EntryRow({ entry, category, currency }: EntryRowProps): ReactNode {
     <ListRow
       {...(isShare ? { icon: 'people-outline' } : getCategoryAppearance(category))}
       title={note || getCategoryName(category)}
-      subtitle={joinDetails(formatDate(date), sourceName, amount < 0 && t('refund'))}
+      subtitle={joinDetails(formatDateWithoutYear(date), sourceName, amount < 0 && t('refund'))}
       isPending={useIsPending(recordType, id)}
       value={formatMoney(amount, currency)}
       valueCaption={isShare ? t('yourShare') : undefined}

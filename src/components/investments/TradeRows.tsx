@@ -5,7 +5,7 @@ import type { Trade } from '@/core/investments/records';
 import { ListRow, RowGroup, Section, showOverlay } from '@/src/components/ui';
 import type { HoldingDetails } from '@/src/hooks/useInvestments';
 import { useIsPending } from '@/src/hooks/useRecordView';
-import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { formatDateWithoutYear, formatMoney, joinDetails } from '@/src/utils/format';
 import { formatDecimal } from '@/src/utils/formatNumbers';
 import { describeUnitPrice } from './holdingAppearance';
 import { EditHoldingSheet } from './HoldingSheets';
@@ -24,7 +24,7 @@ export function TradeRow({ trade, details }: { trade: Trade; details: HoldingDet
     <ListRow
       {...SIDE_APPEARANCE[side]}
       title={t(`${side}.row`, { quantity: formatDecimal(quantity) })}
-      subtitle={joinDetails(formatDate(date), describeUnitPrice(amount, quantity, currency))}
+      subtitle={joinDetails(formatDateWithoutYear(date), describeUnitPrice(amount, quantity, currency))}
       isPending={useIsPending('trade', trade.id)}
       value={formatMoney(amount, currency)}
       valueCaption={usesCash ? t(`${side}.cashCaption`) : undefined}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Valuation } from '@/core/investments/portfolio';
-import { Inline, LeadAmount, Stack, Text } from '@/src/components/ui';
-import { TONES } from '@/src/constants/theme';
+import { Inline, LeadAmount, Stack, StatTile, Text } from '@/src/components/ui';
 import { formatMoney } from '@/src/utils/format';
 import { formatChange, getChangeTone } from './holdingAppearance';
 
@@ -10,24 +9,8 @@ type Figures = Pick<Valuation, 'currency' | 'isPriced' | 'value' | 'gain' | 'day
 
 function ChangeTile({ label, change, figures }: { label: string; change: number | null; figures: Figures }): ReactNode {
   const { t } = useTranslation('investments');
-  const { foreground, background } = TONES[getChangeTone(change ?? 0)];
-  return (
-    <Stack
-      accessible
-      paddingX="md"
-      paddingY="sm"
-      background={background}
-      radius="control"
-      style={{ flexGrow: 1, flexShrink: 1 }}
-    >
-      <Text variant="caption" color={foreground}>
-        {label}
-      </Text>
-      <Text variant="control" color={foreground}>
-        {change === null ? t('unknown') : formatChange(change, figures)}
-      </Text>
-    </Stack>
-  );
+  const value = change === null ? t('unknown') : formatChange(change, figures);
+  return <StatTile label={label} values={[value]} tone={getChangeTone(change ?? 0)} isCompact />;
 }
 
 /** The value, day change and gain of a holding or a portfolio. */

@@ -31,7 +31,7 @@ export function FormAccountField<Values extends FieldValues>({
   isTile,
   ...fieldProps
 }: FormFieldProps<Values, string | number | null> & AccountFieldProps): ReactNode {
-  const { t } = useTranslation('links');
+  const { t } = useTranslation(['links', 'accounts', 'common']);
   if (accounts.length === 0) return null;
   const noAccountOptions: Option<null>[] = isRequired
     ? []
@@ -39,7 +39,8 @@ export function FormAccountField<Values extends FieldValues>({
   return (
     <FormSelectField
       {...fieldProps}
-      label={t(isTile ? `tileLabels.${kind}` : `labels.${kind}`)}
+      label={t(isTile ? 'accounts:account' : `labels.${kind}`)}
+      placeholder={isRequired ? undefined : t('common:optional')}
       hint={t('private')}
       options={[...toAccountOptions(accounts), ...noAccountOptions]}
       isTile={isTile}

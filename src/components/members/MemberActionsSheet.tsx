@@ -1,21 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCurrentMember } from '@/core/teams/access';
-import type { Membership } from '@/core/teams/records';
+import type { Membership, Team } from '@/core/teams/records';
 import { confirmAction, MenuSheet, pickOption, showOverlay } from '@/src/components/ui';
+import { useBalances } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
+import { useRecurrences } from '@/src/hooks/useRecurrences';
 import { useInviteCreation } from '@/src/hooks/useInvites';
 import { showErrorToast, showToast } from '@/src/hooks/useToast';
+import { formatMoney } from '@/src/utils/format';
 import { InviteByEmailSheet, InviteCodeSheet } from './InviteSheets';
 import { RenameMemberSheet } from './RenameMemberSheet';
 import { listRoleOptions } from './roleOptions';
 
 /** What `manager` can do with another member, who is not the owner. */
-export function MemberActionsSheet({ member, manager }: { member: Membership; manager: Membership }): ReactNode {
+export function MemberActionsSheet({
+  team,
+  member,
+  manager,
+}: {
+  team: Team;
+  member: Membership;
+  manager: Membership;
+}): ReactNode {
   const { t } = useTranslation('members');
   const { tryCommand } = useCommand();
   const { mutateAsync: createInvite } = useInviteCreation();
   const { id, name } = member;
+  const balance = useBalances(team.id).get(id) ?? 0;
+  const hasRecurrences = useRecurrences(team.id).length > 0;
   const isCurrent = isCurrentMember(member);
   const hasJoined = isCurrent && member.userId !== null;
   const hasInvite = member.inviteExpiresAt !== null;
@@ -53,11 +66,21 @@ export function MemberActionsSheet({ member, manager }: { member: Membership; ma
     }
   }
 
+  function describeRemoval(): string {
+    const amount = formatMoney(Math.abs(balance), team.currency);
+    const sentences = [
+      balance !== 0 && t(balance < 0 ? 'confirmRemove.owing' : 'confirmRemove.owed', { name, amount }),
+      t('confirmRemove.message'),
+      hasRecurrences && t('confirmRemove.repeating'),
+    ];
+    return sentences.filter(Boolean).join(' ');
+  }
+
   async function removeMember(): Promise<void> {
     if (
       await confirmAction({
         title: t('confirmRemove.title', { name }),
-        message: t('confirmRemove.message'),
+        message: describeRemoval(),
         confirmLabel: t('actions.remove'),
         isDestructive: true,
       })

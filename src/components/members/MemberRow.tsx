@@ -11,7 +11,7 @@ import { MemberActionsSheet } from './MemberActionsSheet';
 
 export function MemberRow({
   member,
-  details: { actor, canManage },
+  details: { team, actor, canManage },
 }: {
   member: Membership;
   details: TeamDetails;
@@ -19,6 +19,7 @@ export function MemberRow({
   const { t } = useTranslation('members');
   const now = useCurrentMinute();
   const hasActions = canManage && member.role !== 'owner' && member.id !== actor.id;
+  const canInvite = hasActions && isCurrentMember(member) && member.userId === null && member.inviteExpiresAt === null;
 
   function describeJoinStatus(): string | false {
     if (member.inviteExpiresAt === null) return isCurrentMember(member) && member.userId === null && t('notJoined');
@@ -35,8 +36,12 @@ export function MemberRow({
         member.invitedEmail
       )}
       isPending={useIsPending('membership', member.id)}
+      value={canInvite ? t('invite.label') : undefined}
+      valueColor="primary"
       hasChevron={hasActions}
-      onPress={hasActions ? () => showOverlay(<MemberActionsSheet member={member} manager={actor} />) : undefined}
+      onPress={
+        hasActions ? () => showOverlay(<MemberActionsSheet team={team} member={member} manager={actor} />) : undefined
+      }
     />
   );
 }

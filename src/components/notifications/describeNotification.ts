@@ -14,7 +14,7 @@ const ICON_BY_TOPIC: Record<NotificationTopic, IconName> = {
   payments: 'swap-horizontal',
   members: 'people-outline',
   tasks: 'checkbox-outline',
-  approvals: 'shield-checkmark-outline',
+  approvals: 'checkmark-done-outline',
   budgets: 'pie-chart-outline',
   debts: 'document-text-outline',
   reminders: 'alarm-outline',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canDecidePayment, canWithdrawPayment } from '@/core/settlements/permissions';
 import type { Settlement } from '@/core/settlements/records';
 import { useConfirmClaim } from '@/src/components/links/useConfirmClaim';
-import { Badge, Button, Inline, Notice, Stack } from '@/src/components/ui';
+import { Badge, Button, confirmAction, Inline, Notice, Stack } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useAttachmentCount } from '@/src/hooks/useAttachments';
 import { useCommand } from '@/src/hooks/useCommand';
@@ -34,6 +34,16 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
     ? t('claim.waitingForYou', { amount })
     : t('claim.waitingFor', { amount, name: group.getMemberName(claim.toId) });
 
+  async function declineClaim(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('claim.declineTitle'),
+      message: t('claim.declineMessage', { amount, name: group.getMemberName(claim.fromId) }),
+      confirmLabel: t('claim.decline'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await tryCommand('settlement.decline', { id });
+  }
+
   return (
     <Stack gap="sm">
       {isDuplicate ? (
@@ -56,13 +66,7 @@ export function ClaimPanel({ group, claim, isOnPaymentScreen }: ClaimPanelProps)
         <Inline gap="sm">
           {canDecide && <Button grows isSmall label={t('claim.confirm')} onPress={confirmClaim} />}
           {isOnPaymentScreen && canDecide && (
-            <Button
-              grows
-              isSmall
-              variant="danger"
-              label={t('claim.decline')}
-              onPress={() => tryCommand('settlement.decline', { id })}
-            />
+            <Button grows isSmall variant="danger" label={t('claim.decline')} onPress={declineClaim} />
           )}
           {isOnPaymentScreen && canWithdraw && (
             <Button

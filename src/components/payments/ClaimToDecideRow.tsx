@@ -25,6 +25,7 @@ export function ClaimToDecideRow({ group, claim }: { group: TeamDetails; claim: 
     <ListRow
       leading={<MemberAvatar memberId={claim.fromId} />}
       title={title}
+      showsFullTitle
       subtitle={joinDetails(group.team.name, hasProof && t('claim.withProof'))}
       hasChevron={isDuplicate}
       trailing={

@@ -13,17 +13,17 @@ import {
   Badge,
   Button,
   Card,
+  CardHeading,
   confirmAction,
   LeadAmount,
   PendingSyncLabel,
   ScreenScroll,
-  Stack,
-  Text,
 } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useIsPending } from '@/src/hooks/useRecordView';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { formatDate, formatMoney, joinDetails } from '@/src/utils/format';
+import { getPaymentAppearance } from './PaymentRow';
 import { ClaimPanel } from './ClaimPanel';
 
 const historyActionSchema = settlementStatusSchema.exclude(['claimed']);
@@ -33,6 +33,7 @@ export function PaymentDetails({ payment, group }: { payment: Settlement; group:
   const { tryCommand } = useCommand();
   const { id, status } = payment;
   const isPending = useIsPending('settlement', id);
+  const isCancelled = status === 'declined' || status === 'withdrawn' || status === 'voided';
   const canVoid = status === 'confirmed' && !group.team.archived && canVoidPayment(group, payment);
 
   function describeActivity({ action, actorId }: Activity): string {
@@ -54,13 +55,14 @@ export function PaymentDetails({ payment, group }: { payment: Settlement; group:
   return (
     <ScreenScroll>
       <Card>
-        <Stack>
-          <Text variant="heading">{describeParties('paid', payment, group)}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(formatDate(payment.date), payment.note)}
-          </Text>
-        </Stack>
-        <LeadAmount>{formatMoney(payment.amount, group.team.currency)}</LeadAmount>
+        <CardHeading
+          {...getPaymentAppearance(payment)}
+          title={describeParties('paid', payment, group)}
+          subtitle={joinDetails(formatDate(payment.date), payment.note)}
+        />
+        <LeadAmount color={isCancelled ? 'muted' : 'text'}>
+          {formatMoney(payment.amount, group.team.currency)}
+        </LeadAmount>
         {isPending && <PendingSyncLabel />}
         {status === 'claimed' ? (
           <ClaimPanel group={group} claim={payment} isOnPaymentScreen />
@@ -73,7 +75,7 @@ export function PaymentDetails({ payment, group }: { payment: Settlement; group:
         parentType="payment"
         parentId={id}
         title={t('form.proof')}
-        canEdit={!group.team.archived && hasRole(group.actor, getRoleToAttach('payment'))}
+        canEdit={!isCancelled && !group.team.archived && hasRole(group.actor, getRoleToAttach('payment'))}
       />
       <HistorySection
         entityType="settlement"

@@ -22,6 +22,7 @@ import { getToday, toAmountText } from '@/src/utils/format';
 import { getAccountChoiceFields } from '@/src/validation/links';
 import { checkAmountText } from '@/src/validation/numbers';
 import { createPaymentFormSchema, findPaymentKind, type PaymentDraft } from '@/src/validation/payments';
+import { OverpaymentNotice } from './OverpaymentNotice';
 
 interface PaymentSheetProps {
   group: TeamDetails;
@@ -84,6 +85,7 @@ export function PaymentSheet({ group, suggestion, expenseId }: PaymentSheetProps
   return (
     <FormSheet title={t(suggestion ? 'markPaid' : 'recordPayment')} form={form} onSubmit={savePayment}>
       <FormAmountInput control={form.control} name="amount" currency={currency} autoFocus={!suggestion} />
+      <OverpaymentNotice group={group} payerId={fromId} amount={checkAmountText(amount, currency).value} />
       <Inline gap="sm" align="flex-start">
         <FormSelectField control={form.control} name="fromId" label={t('form.from')} options={memberOptions} isTile />
         <FormSelectField control={form.control} name="toId" label={t('form.to')} options={memberOptions} isTile />

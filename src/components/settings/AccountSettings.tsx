@@ -19,7 +19,7 @@ export function AccountSettings(): ReactNode {
           hasChevron
           onPress={() => showOverlay(<PasswordSheet />)}
         />
-        <ListRow icon="download-outline" title={t('export')} onPress={exportData} />
+        <ListRow icon="share-outline" title={t('export')} onPress={exportData} />
         <ListRow
           icon="trash-outline"
           tone="negative"

@@ -63,6 +63,7 @@ export function AmountInput({
           aria-label={label ?? t('amount')}
           value={value}
           inputMode="decimal"
+          returnKeyType="done"
           placeholder={placeholder}
           placeholderTextColor={palette.muted}
           selectionColor={palette.primary}

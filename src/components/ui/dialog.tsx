@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { SIZE } from '@/src/constants/theme';
 import { Button } from './button';
 import { Inline, Stack } from './layout';
@@ -42,12 +43,14 @@ function ConfirmationDialog({
           padding="gutter"
           background="card"
           radius="sheet"
-          style={{ width: '88%', maxWidth: SIZE.dialogWidth }}
+          style={{ width: '88%', maxWidth: SIZE.dialogWidth, maxHeight: '80%' }}
         >
           <Text role="heading" variant="title">
             {title}
           </Text>
-          <Text color="muted">{message}</Text>
+          <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0 }}>
+            <Text color="muted">{message}</Text>
+          </ScrollView>
           <Inline gap="sm" justify="flex-end" wraps>
             <Button variant="plain" label={cancelLabel ?? t('cancel')} onPress={close} />
             <Button variant={isDestructive ? 'danger' : 'solid'} label={confirmLabel} onPress={confirmAndClose} />

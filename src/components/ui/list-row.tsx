@@ -9,6 +9,8 @@ import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
+  /** Never truncates the title. For a title that contains an amount. */
+  showsFullTitle?: boolean;
   subtitle?: string;
   /** Replaces the subtitle with "Pending sync". */
   isPending?: boolean;
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.inlineField },
   value: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
-  valueCaption: { maxWidth: SIZE.inlineField + SPACE.xxl },
+  keyValueRow: { columnGap: SPACE.lg },
 });
 
 export function PendingSyncLabel(): ReactNode {
@@ -51,6 +53,7 @@ export function PendingSyncLabel(): ReactNode {
 
 export function ListRow({
   title,
+  showsFullTitle,
   subtitle,
   isPending,
   icon,
@@ -69,7 +72,7 @@ export function ListRow({
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <View style={styles.text}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={showsFullTitle ? undefined : 2}>
             {title}
           </Text>
           {isPending && <PendingSyncLabel />}
@@ -88,7 +91,7 @@ export function ListRow({
               </Text>
             )}
             {Boolean(valueCaption) && (
-              <Text variant="caption" color="muted" align="right" numberOfLines={2} style={styles.valueCaption}>
+              <Text variant="caption" color="muted" align="right" numberOfLines={2}>
                 {valueCaption}
               </Text>
             )}
@@ -116,7 +119,7 @@ export function ListRow({
   );
 }
 
-/** A label and its value, for detail screens. */
+/** A label and its value, for detail screens. A long value moves to its own line. */
 export function KeyValueRow({
   label,
   value,
@@ -127,9 +130,9 @@ export function KeyValueRow({
   valueColor?: ColorToken;
 }): ReactNode {
   return (
-    <Inline gap="lg" paddingY="md">
+    <Inline paddingY="md" wraps style={styles.keyValueRow}>
       <Text color="muted">{label}</Text>
-      <Text variant="strong" color={valueColor} align="right" selectable grows>
+      <Text variant="strong" color={valueColor} align="right" selectable style={styles.value}>
         {value}
       </Text>
     </Inline>

@@ -12,6 +12,7 @@ import { Icon, type IconName } from './icon';
 import { Stack } from './layout';
 import { ListRow } from './list-row';
 import { promptForValue, useOverlay } from './overlay';
+import { KEYBOARD_SCROLL_PROPS } from './screen-layout';
 import { Sheet } from './sheet';
 import { SearchField } from './text-field';
 import { Touchable } from './touchable';
@@ -94,7 +95,7 @@ function OptionSheet<Value>({
           <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={{ paddingHorizontal: SPACE.gutter }}
       />
     </Sheet>

@@ -7,7 +7,7 @@ import { usePalette } from '@/src/hooks/usePalette';
 import { EmptyState } from './empty-state';
 import { ErrorBoundary } from './error-boundary';
 import { Stack } from './layout';
-import { COLUMN_STYLE, HeroOverlap, ScreenLayoutContext } from './screen-layout';
+import { COLUMN_STYLE, HeroOverlap, KEYBOARD_SCROLL_PROPS, ScreenLayoutContext } from './screen-layout';
 import { TitleBar, type TitleBarProps } from './title-bar';
 
 interface ScreenProps extends PropsWithChildren<TitleBarProps> {
@@ -50,7 +50,7 @@ export function ScreenScroll({ children, refresh }: ScreenScrollProps): ReactNod
   const { bottomPadding } = useContext(ScreenLayoutContext);
   return (
     <ScrollView
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
       refreshControl={refresh && <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.onRefresh} />}
     >

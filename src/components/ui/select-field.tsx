@@ -41,7 +41,7 @@ export function SelectField({
         style={{
           minHeight: SIZE.field,
           borderWidth: SIZE.hairline,
-          borderColor: frameProps.error ? palette.negative : palette.hairline,
+          borderColor: frameProps.error ? palette.negative : palette.fieldBorder,
         }}
       >
         <Touchable aria-label={t('labelledValue', { label, value: text })} onPress={onPress} style={{ flex: 1 }}>
@@ -64,6 +64,7 @@ export function SelectField({
 export function SelectTile({ label, valueLabel, placeholder, onPress, error }: SelectFieldProps): ReactNode {
   const { t } = useTranslation();
   const text = valueLabel ?? placeholder ?? t('choose');
+  const hasValue = valueLabel !== undefined;
   return (
     <FieldFrame error={error} grows>
       <Touchable aria-label={t('labelledValue', { label, value: text })} onPress={onPress}>
@@ -71,7 +72,7 @@ export function SelectTile({ label, valueLabel, placeholder, onPress, error }: S
           <Text variant="caption" color="muted" numberOfLines={1}>
             {label}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant={hasValue ? 'strong' : 'body'} color={hasValue ? 'text' : 'muted'} numberOfLines={1}>
             {text}
           </Text>
         </Stack>

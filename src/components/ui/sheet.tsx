@@ -49,7 +49,7 @@ export function Sheet({
             flexGrow: isTall ? 1 : 0,
             flexShrink: 1,
             marginTop: top + SPACE.xxl,
-            paddingBottom: bottom,
+            paddingBottom: hasOwnScrolling ? bottom : 0,
             borderTopLeftRadius: RADIUS.sheet,
             borderTopRightRadius: RADIUS.sheet,
           }}
@@ -71,7 +71,11 @@ export function Sheet({
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xl }}
+              contentContainerStyle={{
+                gap: SPACE.md,
+                paddingHorizontal: SPACE.gutter,
+                paddingBottom: bottom + SPACE.xl,
+              }}
             >
               {content}
             </ScrollView>

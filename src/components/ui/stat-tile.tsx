@@ -9,24 +9,35 @@ interface StatTileProps {
   /** One line each. Amounts in different currencies are never added. */
   values: readonly string[];
   tone: Tone;
-  onPress: () => unknown;
+  /** Uses a smaller font, for long values. */
+  isCompact?: boolean;
+  onPress?: () => unknown;
 }
 
+const FRAME_STYLE = { flexGrow: 1, flexShrink: 1, minWidth: '45%' } as const;
+
 /** A tinted figure on a dashboard card. In an `Inline` that wraps, two share a line unless a value is long. */
-export function StatTile({ label, values, tone, onPress }: StatTileProps): ReactNode {
+export function StatTile({ label, values, tone, isCompact, onPress }: StatTileProps): ReactNode {
   const { foreground, background } = TONES[tone];
-  return (
-    <Touchable onPress={onPress} style={{ flexGrow: 1, minWidth: '45%' }}>
-      <Stack paddingX="md" paddingY="sm" background={background} radius="control" style={{ flexGrow: 1 }}>
-        <Text variant="caption" color={foreground}>
-          {label}
+  const content = (
+    <Stack paddingX="md" paddingY="sm" background={background} radius="control" style={{ flexGrow: 1 }}>
+      <Text variant="caption" color={foreground}>
+        {label}
+      </Text>
+      {values.map((value) => (
+        <Text key={value} variant={isCompact ? 'control' : 'heading'} color={foreground}>
+          {value}
         </Text>
-        {values.map((value) => (
-          <Text key={value} variant="heading" color={foreground}>
-            {value}
-          </Text>
-        ))}
-      </Stack>
+      ))}
+    </Stack>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={FRAME_STYLE}>
+      {content}
     </Touchable>
+  ) : (
+    <Stack accessible style={FRAME_STYLE}>
+      {content}
+    </Stack>
   );
 }

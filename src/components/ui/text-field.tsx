@@ -31,7 +31,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? palette.primary : palette.hairline;
+  const validBorderColor = isFocused ? palette.primary : palette.fieldBorder;
   return (
     <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error} grows={grows}>
       <Input
@@ -45,6 +45,8 @@ export function TextField({
           placeholderTextColor={palette.muted}
           selectionColor={palette.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // An iOS number pad has no return key. With a `returnKeyType` it gets a toolbar with that button.
+          returnKeyType={inputProps.multiline ? undefined : 'done'}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

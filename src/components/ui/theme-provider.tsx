@@ -1,7 +1,7 @@
 import { GluestackUIStyledProvider } from '@gluestack-ui/themed';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/src/constants/theme';
 import { gluestackConfig } from '@/src/constants/theme/gluestack';
 import { PaletteContext } from '@/src/hooks/usePalette';
@@ -14,6 +14,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
 
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+  useEffect(() => {
+    // The keyboard, the share sheet and the system's pickers follow this setting. Browsers have none.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <GluestackUIStyledProvider config={gluestackConfig} colorMode={isDark ? 'dark' : 'light'}>

@@ -38,7 +38,8 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: TogglePr
         <Stack aria-hidden pointerEvents="none" {...{ inert: true }}>
           <Switch
             value={value}
-            trackColor={{ true: palette.primary, false: palette.muted }}
+            trackColor={{ true: palette.primary, false: palette.switchTrack }}
+            ios_backgroundColor={palette.switchTrack}
             thumbColor={palette.onGradient}
             {...{ activeThumbColor: palette.onGradient }}
           />

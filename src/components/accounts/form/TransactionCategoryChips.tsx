@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { suggestCategoryId } from '@/core/categories/suggestCategory';
+import { findCategoryByName } from '@/core/links/categories';
 import { FormCategoryChips } from '@/src/components/categories/FormCategoryChips';
 import { useSuggestedCategory } from '@/src/components/categories/useSuggestedCategory';
+import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useRecord } from '@/src/hooks/useRecordView';
 import { useTransactions } from '@/src/hooks/useTransactions';
 import type { TransactionDraft, TransactionFormValues } from '@/src/validation/transactions';
@@ -18,7 +20,9 @@ export function TransactionCategoryChips({
   const kind = entryType === 'income' ? 'income' : 'expense';
   const category = useRecord('category', categoryId);
   const earlierCategory = useRecord('category', suggestCategoryId(useTransactions(), note));
-  const suggestedId = earlierCategory?.kind === kind && !earlierCategory.archived ? earlierCategory.id : null;
+  const namedCategory = findCategoryByName(useCategoryList(null, kind), note.trim());
+  const canReuseEarlier = earlierCategory?.kind === kind && !earlierCategory.archived;
+  const suggestedId = canReuseEarlier ? earlierCategory.id : (namedCategory?.id ?? null);
   useSuggestedCategory({ control, name: 'categoryId' }, suggestedId);
 
   // Switching between income and expense leaves a category of the other kind selected.

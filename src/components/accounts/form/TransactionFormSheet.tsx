@@ -56,7 +56,10 @@ export function TransactionFormSheet({
   const { t } = useTranslation(['accounts', 'common']);
   const form = useSchemaForm(createTransactionFormSchema(accounts), getTransactionFormValues(accounts, prefill));
   const { control, getValues, setValue, setFocus } = form;
-  const [entryType, accountId, toAccountId] = useWatch({ control, name: ['entryType', 'accountId', 'toAccountId'] });
+  const [entryType, accountId, toAccountId, date] = useWatch({
+    control,
+    name: ['entryType', 'accountId', 'toAccountId', 'date'],
+  });
   const isTransfer = entryType === 'transfer';
   const currency = findAccountCurrency(accounts, accountId);
   const receivedCurrency = isTransfer ? findAccountCurrency(accounts, toAccountId) : undefined;
@@ -123,7 +126,7 @@ export function TransactionFormSheet({
       {canRepeat && (
         <>
           <Divider />
-          <FormRepeatField control={control} name="frequency" />
+          <FormRepeatField control={control} name="frequency" firstDate={date} />
         </>
       )}
     </FormSheet>

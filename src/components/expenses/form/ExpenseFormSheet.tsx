@@ -53,9 +53,9 @@ export function ExpenseFormSheet({
     ...getAccountChoiceFields(paidFrom?.account, paidFrom?.transaction?.amount),
   });
   const { control } = form;
-  const [currency, isRefund, accountId, receipts] = useWatch({
+  const [currency, isRefund, accountId, receipts, date] = useWatch({
     control,
-    name: ['currency', 'isRefund', 'accountId', 'receipts'],
+    name: ['currency', 'isRefund', 'accountId', 'receipts', 'date'],
   });
   const isUserPaying = useWatch({ control, compute: (values: ExpenseFormValues) => isPayer(values, group.actor.id) });
   const offersAccounts = paidFrom !== undefined && isUserPaying;
@@ -124,7 +124,7 @@ export function ExpenseFormSheet({
       <PaidAmountsEditor form={form} group={group} />
       <SplitEditor form={form} group={group} />
       <Divider />
-      {isNew && <FormRepeatField control={control} name="frequency" />}
+      {isNew && <FormRepeatField control={control} name="frequency" firstDate={date} />}
       {children}
       <FormSwitchField control={control} name="isRefund" label={t('form.refund')} hint={t('form.refundHint')} />
     </FormSheet>

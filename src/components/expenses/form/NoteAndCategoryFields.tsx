@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { suggestCategoryId } from '@/core/categories/suggestCategory';
+import { findCategoryByName } from '@/core/links/categories';
 import { FormCategoryChips } from '@/src/components/categories/FormCategoryChips';
 import { useSuggestedCategory } from '@/src/components/categories/useSuggestedCategory';
 import { FormTextField } from '@/src/components/form';
 import { Stack } from '@/src/components/ui';
+import { useCategoryList } from '@/src/hooks/useCategoryList';
 import { useGroupExpenses } from '@/src/hooks/useGroupLedger';
 import type { ExpenseFormPartProps } from './expenseFormTypes';
 
@@ -16,7 +18,9 @@ export function NoteAndCategoryFields({
 }: ExpenseFormPartProps & { noteAction?: ReactNode }): ReactNode {
   const { t } = useTranslation(['expenses', 'common']);
   const note = useWatch({ control, name: 'note' });
-  useSuggestedCategory({ control, name: 'categoryId' }, suggestCategoryId(useGroupExpenses(group.team.id), note));
+  const earlierCategoryId = suggestCategoryId(useGroupExpenses(group.team.id), note);
+  const namedCategory = findCategoryByName(useCategoryList(group.team.id), note.trim());
+  useSuggestedCategory({ control, name: 'categoryId' }, earlierCategoryId ?? namedCategory?.id ?? null);
   return (
     <Stack gap="sm">
       <FormTextField

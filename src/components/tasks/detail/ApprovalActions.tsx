@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { canDecideTasks } from '@/core/tasks/access';
 import { getLastColumn } from '@/core/tasks/boards';
 import { isUnfinished } from '@/core/tasks/status';
-import { Button, Notice, showOverlay, Stack } from '@/src/components/ui';
+import { DecisionButtons } from '@/src/components/business/DecisionButtons';
+import { Button, Notice } from '@/src/components/ui';
 import { useCommand } from '@/src/hooks/useCommand';
-import { RejectSheet } from '../RejectSheet';
 import type { TaskProps } from '../taskProps';
 
 export function ApprovalActions({ task, board }: TaskProps): ReactNode {
   const { t } = useTranslation('tasks');
-  const { runCommand, tryCommand } = useCommand();
-  const { id, version, status } = task;
+  const { tryCommand } = useCommand();
+  const { id, version, status, title } = task;
 
   if (status !== 'submitted') {
     const canSubmit = board.canEdit && board.requireApproval && isUnfinished(task);
@@ -30,16 +30,5 @@ export function ApprovalActions({ task, board }: TaskProps): ReactNode {
 
   const canDecide = board.canEdit && canDecideTasks(board.teamDetails?.actor);
   if (!canDecide) return <Notice icon="hourglass-outline" message={t('approval.waiting')} />;
-  return (
-    <Stack gap="sm">
-      <Button label={t('approval.approve')} onPress={() => tryCommand('task.approve', { id, version })} />
-      <Button
-        variant="danger"
-        label={t('approval.rejectWithNote')}
-        onPress={() =>
-          showOverlay(<RejectSheet onReject={(note) => runCommand('task.reject', { id, version, note })} />)
-        }
-      />
-    </Stack>
-  );
+  return <DecisionButtons recordType="task" id={id} version={version} title={title} />;
 }
