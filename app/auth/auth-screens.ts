@@ -4,7 +4,7 @@ export type AuthParams = {
   Welcome: undefined;
   SignIn: undefined;
   CreateAccount: undefined;
-  ResetPassword: undefined;
+  ResetPassword: { email: string } | undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<AuthParams, Name>;

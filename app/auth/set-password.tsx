@@ -10,7 +10,7 @@ export function SetPasswordScreen({ route }: AuthScreenProps<'CreateAccount' | '
   const [email, setEmail] = useState<string | null>(null);
   const title = t(route.name === 'CreateAccount' ? 'createAccount' : 'resetPassword');
   return email === null ? (
-    <CodeRequestForm title={title} onCodeSent={setEmail} />
+    <CodeRequestForm title={title} initialEmail={route.params?.email ?? ''} onCodeSent={setEmail} />
   ) : (
     <NewPasswordForm title={title} email={email} />
   );

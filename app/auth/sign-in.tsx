@@ -20,7 +20,11 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
       submitLabel={t('signIn')}
       submission={submission}
       footer={
-        <Button variant="plain" label={t('forgotPassword')} onPress={() => navigation.navigate('ResetPassword')} />
+        <Button
+          variant="plain"
+          label={t('forgotPassword')}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+        />
       }
     >
       <EmailField

@@ -4,8 +4,17 @@ import { hasRole } from '@/core/teams/access';
 import { getCurrentDefaultSplit } from '@/core/teams/defaultSplit';
 import { TEAM_ICONS } from '@/src/components/groups/groupAppearance';
 import { DefaultSplitSheet, EditGroupSheet } from '@/src/components/groups/GroupSettingsSheets';
-import { ListRow, MissingRecordScreen, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
+import {
+  confirmAction,
+  ListRow,
+  MissingRecordScreen,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  showOverlay,
+} from '@/src/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
+import { useBalances } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useGroupExport } from '@/src/hooks/useExports';
 import { useTeam } from '@/src/hooks/useTeam';
@@ -18,8 +27,23 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
   const { teamId } = route.params;
   const group = useTeam(teamId);
   const exportGroup = useGroupExport(teamId);
+  const hasOpenBalances = Array.from(useBalances(teamId).values()).some((balance) => balance !== 0);
   if (!group) return <MissingRecordScreen title={t('settings.title')} />;
 
+  function confirmArchiving(): Promise<boolean> {
+    return confirmAction({
+      title: t('settings.archiveTitle'),
+      message: t('settings.archiveMessage'),
+      confirmLabel: t('settings.archive'),
+    });
+  }
+
+  async function archiveGroup(): Promise<void> {
+    if (hasOpenBalances && !(await confirmArchiving())) return;
+    await tryCommand('team.update', { id: teamId, archived: true });
+  }
+
+  const restoreGroup = (): Promise<boolean> => tryCommand('team.update', { id: teamId, archived: false });
   const { team, actor, currentMembers, canManage } = group;
   const { archived } = team;
   const defaultSplit = getCurrentDefaultSplit(group);
@@ -94,7 +118,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
               tone="neutral"
               title={t(archived ? 'settings.restore' : 'settings.archive')}
               subtitle={t(archived ? 'notices.archived' : 'settings.archiveHint')}
-              onPress={() => tryCommand('team.update', { id: teamId, archived: !archived })}
+              onPress={archived ? restoreGroup : archiveGroup}
             />
           )}
         </RowGroup>

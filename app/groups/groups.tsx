@@ -6,16 +6,20 @@ import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useReceivedInvites } from '@/src/hooks/useReceivedInvites';
+import { useTeams } from '@/src/hooks/useTeam';
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation(['groups', 'imports']);
   const { openScreen } = useAppNavigation();
   const invites = useReceivedInvites();
+  const hasGroups = useTeams('group').length > 0;
   return (
     <Screen
       isHero
       title={t('title')}
-      floatingAction={<FloatingButton label={t('newGroup')} onPress={() => showOverlay(<NewGroupSheet />)} />}
+      floatingAction={
+        hasGroups && <FloatingButton label={t('newGroup')} onPress={() => showOverlay(<NewGroupSheet />)} />
+      }
     >
       <ScreenScroll>
         <GroupList />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { inviteCodeRequestSchema } from '@/core/teams/invites';
 import { AuthForm } from '@/src/components/auth/AuthForm';
 import { FormTextField } from '@/src/components/form';
-import { Notice } from '@/src/components/ui';
+import { Button, Notice } from '@/src/components/ui';
 import { useAppNavigation, type ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useInviteAcceptance, useInvitePreview } from '@/src/hooks/useInvites';
 import { useFormSubmission, useSchemaForm } from '@/src/hooks/useSchemaForm';
@@ -11,7 +11,7 @@ import { describeError, showToast } from '@/src/hooks/useToast';
 
 function JoinForm({ linkCode }: { linkCode: string | undefined }): ReactNode {
   const { t } = useTranslation('groups');
-  const { replaceScreen } = useAppNavigation();
+  const { replaceScreen, openTab } = useAppNavigation();
   const preview = useInvitePreview(linkCode);
   const { mutateAsync: acceptInvite } = useInviteAcceptance();
   const form = useSchemaForm(inviteCodeRequestSchema, { code: linkCode ?? '' });
@@ -27,6 +27,9 @@ function JoinForm({ linkCode }: { linkCode: string | undefined }): ReactNode {
       prompt={preview.data ? t('join.preview', preview.data) : t('join.prompt')}
       submitLabel={t('join.submit')}
       submission={submission}
+      footer={
+        preview.error && <Button variant="plain" label={t('join.alreadyJoined')} onPress={() => openTab('Groups')} />
+      }
     >
       {preview.error && !submission.errorMessage && <Notice tone="warning" message={describeError(preview.error)} />}
       {!preview.data && (

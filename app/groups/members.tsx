@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCurrentMember } from '@/core/teams/access';
 import type { Membership } from '@/core/teams/records';
+import { DefaultSplitNotice } from '@/src/components/groups/DefaultSplitNotice';
 import { AddMemberSheet } from '@/src/components/members/AddMemberSheet';
 import { LeaveButton } from '@/src/components/members/LeaveButton';
 import { MemberRow } from '@/src/components/members/MemberRow';
@@ -50,6 +51,7 @@ export function MembersScreen({
     >
       <ScreenScroll>
         {renderRows(currentMembers)}
+        <DefaultSplitNotice group={details} />
         {formerMembers.length > 0 && <Section title={t('former')}>{renderRows(formerMembers)}</Section>}
         {isCurrentMember(actor) && <LeaveButton details={details} />}
       </ScreenScroll>

@@ -10,6 +10,7 @@ export const balanceStrings = {
   why: 'Why?',
   markPaid: 'Mark paid',
   remind: 'Remind',
+  reminderSent: 'Reminded',
   reminded: '{{name}} was reminded',
   payment: 'Payment',
   payments: 'Payments',

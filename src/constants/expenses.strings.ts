@@ -16,6 +16,7 @@ export const expenseStrings = {
     refundShare: 'back to you',
     refundOwed: 'to pass on',
     notInvolved: 'not involved',
+    deleted: 'deleted',
   },
   form: {
     newTitle: 'New expense',

@@ -39,6 +39,8 @@ export const groupStrings = {
     deletedExpenses: 'Deleted expenses',
     archive: 'Archive group',
     archiveHint: 'Keeps its history and balances, and stops changes',
+    archiveTitle: 'Archive with open balances?',
+    archiveMessage: 'Some people still owe money. They cannot record a payment until the group is restored.',
     restore: 'Restore group',
   },
   dashboard: {
@@ -56,6 +58,7 @@ export const groupStrings = {
     preview: 'You are invited to {{teamName}}, as {{memberName}}.',
     code: 'Invitation code',
     submit: 'Join',
+    alreadyJoined: 'Already joined? Open your groups',
     success: 'You joined {{teamName}}',
   },
 } as const;

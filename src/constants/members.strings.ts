@@ -53,6 +53,9 @@ export const memberStrings = {
     title: 'Make {{name}} the owner?',
     message: 'You become a manager. Only the new owner can hand it back.',
   },
+  left: 'You left {{name}}',
+  outsideDefaultSplit: 'The default split leaves out {{names}}.',
+  changeDefaultSplit: 'Change',
   cannotLeave: {
     owner: 'Make another member the owner before you leave.',
     owing: 'You still owe {{amount}}. Settle up before you leave.',

@@ -24,6 +24,7 @@ export const recurrenceStrings = {
   transferRoute: '{{from}} to {{to}}',
   next: 'Next: {{date}}',
   paused: 'Paused',
+  repeatPaused: 'Repeating is paused',
   pauseReason: 'The entry for {{date}} was not added. {{reason}}',
   actions: {
     label: 'Change',

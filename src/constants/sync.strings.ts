@@ -5,8 +5,8 @@ export const syncStrings = {
   offlineWithPending_other: 'You are offline. {{count}} changes are waiting.',
   storageFull: 'Device storage is full. The next start needs a connection.',
   repeatedFailure: 'The server kept failing on this change',
-  refusedBanner_one: '{{message}} · {{count}} change was not saved',
-  refusedBanner_other: '{{message}} · {{count}} changes were not saved',
+  refusedBanner_one: '{{message}} · {{count}} unsaved change',
+  refusedBanner_other: '{{message}} · {{count}} unsaved changes',
   review: 'Review',
   firstSync: {
     title: 'Getting your records',

@@ -9,9 +9,12 @@ import { useCurrentUser } from './useCurrentUser';
 import { useRecordView } from './useRecordView';
 
 const AMOUNT_FIELD = /amount|balance|limit|target|cost/i;
+const ENUM_FIELD = /^(splitMode|kind|type|purpose|frequency|priority|role|direction|side)$/;
 
 export interface EnteredValues {
   title: string;
+  /** The name of the group, team or account that the command refers to. */
+  parentName: string | undefined;
   rows: { label: string; value: string }[];
 }
 
@@ -29,15 +32,20 @@ export function useEnteredValues({ type, input }: Mutation): EnteredValues {
   const user = useCurrentUser();
   const fields = flattenFields(input);
   const texts = fields.map(([, value]) => String(value));
-  const relatedCurrencies = texts.map((id) => (view.get('team', id) ?? view.get('account', id))?.currency);
-  const currency = texts.find(isCurrencyCode) ?? relatedCurrencies.find(Boolean) ?? user.currency;
+  const parent = texts.map((id) => view.get('team', id) ?? view.get('account', id)).find(Boolean);
+  const currency = texts.find(isCurrencyCode) ?? parent?.currency ?? user.currency;
 
   function formatValue(field: string, value: unknown): string {
     if (typeof value === 'number') return AMOUNT_FIELD.test(field) ? formatMoney(value, currency) : '';
     if (typeof value !== 'string' || idSchema.safeParse(value).success) return '';
+    if (ENUM_FIELD.test(field)) return toWords(value);
     return dateSchema.safeParse(value).success ? formatDate(value) : value;
   }
 
   const rows = fields.map(([field, value]) => ({ label: toWords(field), value: formatValue(field, value) }));
-  return { title: toWords(type.split('.').reverse().join(' ')), rows: rows.filter(({ value }) => value !== '') };
+  return {
+    title: toWords(type.split('.').reverse().join(' ')),
+    parentName: parent?.name,
+    rows: rows.filter(({ value }) => value !== ''),
+  };
 }

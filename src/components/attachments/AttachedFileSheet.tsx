@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, IconButton, Notice, showOverlay, useOverlay } from '@/src/components/ui';
 import { useAttachedFiles, useUploads, type AttachedFile } from '@/src/hooks/useAttachments';
-import { hideToast } from '@/src/hooks/useToast';
 import { FileViewerSheet } from './FileViewerSheet';
 
 type FileReference = Pick<AttachedFile, 'id' | 'parentType' | 'parentId'>;
@@ -65,7 +64,5 @@ function AttachedFileSheet({ id, parentType, parentId, canEdit }: FileReference 
 
 /** Opens the viewer. Without `canEdit`, only a file that has not reached the server can be removed. */
 export function showAttachedFile({ id, parentType, parentId }: FileReference, { canEdit = false } = {}): Promise<void> {
-  // The toast of a refusal would cover the sheet's title row.
-  hideToast();
   return showOverlay(<AttachedFileSheet id={id} parentType={parentType} parentId={parentId} canEdit={canEdit} />);
 }

@@ -8,14 +8,16 @@ import { EmailField } from './CredentialFields';
 
 export function CodeRequestForm({
   title,
+  initialEmail,
   onCodeSent,
 }: {
   title: string;
+  initialEmail: string;
   onCodeSent: (email: string) => void;
 }): ReactNode {
   const { t } = useTranslation('auth');
   const { mutateAsync: requestCode } = useCodeRequest();
-  const form = useSchemaForm(codeRequestSchema, { email: '' });
+  const form = useSchemaForm(codeRequestSchema, { email: initialEmail });
   const submission = useFormSubmission(form, async ({ email }) => {
     await requestCode(email);
     onCodeSent(email);

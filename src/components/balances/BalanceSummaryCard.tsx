@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasRole } from '@/core/teams/access';
 import { BALANCE_COLORS, getBalanceDirection } from '@/src/components/groups/groupAppearance';
 import { Button, Card, Inline, LeadAmount, Stack, Text } from '@/src/components/ui';
 import { useBalances } from '@/src/hooks/useBalances';
@@ -16,6 +17,7 @@ export function BalanceSummaryCard({
   const { t } = useTranslation('balances');
   const balance = useBalances(team.id).get(actor.id) ?? 0;
   const direction = getBalanceDirection(balance);
+  const canSettle = balance !== 0 && hasRole(actor, 'former') && !team.archived;
   return (
     <Card>
       <Inline gap="sm" justify="space-between" wraps>
@@ -25,7 +27,7 @@ export function BalanceSummaryCard({
           </Text>
           <LeadAmount color={BALANCE_COLORS[direction]}>{formatMoney(Math.abs(balance), team.currency)}</LeadAmount>
         </Stack>
-        {balance !== 0 && <Button isSmall variant="outline" label={t('settleUp')} onPress={onSettleUp} />}
+        {canSettle && <Button isSmall variant="outline" label={t('settleUp')} onPress={onSettleUp} />}
       </Inline>
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '@/core/dates';
 import { canRecordPayment } from '@/core/settlements/permissions';
 import type { Settlement } from '@/core/settlements/records';
 import { MemberAvatar } from '@/src/components/members/MemberAvatar';
@@ -11,6 +12,7 @@ import type { OpenPlanLine } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { showToast } from '@/src/hooks/useToast';
+import { useCurrentMinute } from '@/src/hooks/useToday';
 import { formatMoney } from '@/src/utils/format';
 import { describeParties } from './describeParties';
 import { ExplanationSheet } from './ExplanationSheet';
@@ -28,9 +30,11 @@ export function PlanLineCard({ group, line, claims }: PlanLineCardProps): ReactN
   const { team, actor } = group;
   const { fromId, toId, unclaimedAmount } = line;
   const subject = describeParties('owes', line, group);
-  const debtorHasLogin = group.members.some(({ id, userId }) => id === fromId && userId !== null);
+  const joinedDebtor = group.members.find(({ id, userId }) => id === fromId && userId !== null);
+  const wasReminded = useCurrentMinute() - (joinedDebtor?.remindedAt[actor.id] ?? 0) < DAY_MS;
+  const remindLabel = t(wasReminded ? 'reminderSent' : 'remind');
   const canMarkPaid = unclaimedAmount > 0 && !team.archived && canRecordPayment(group, line);
-  const canRemind = canMarkPaid && group.canEdit && toId === actor.id && debtorHasLogin;
+  const canRemind = canMarkPaid && group.canEdit && toId === actor.id && joinedDebtor !== undefined;
 
   async function remindDebtor(): Promise<void> {
     if (await tryCommand('settlement.remind', { teamId: team.id, memberId: fromId, amount: unclaimedAmount })) {
@@ -73,8 +77,9 @@ export function PlanLineCard({ group, line, claims }: PlanLineCardProps): ReactN
                   grows
                   isSmall
                   variant="outline"
-                  label={t('remind')}
-                  accessibilityLabel={t('actionFor', { action: t('remind'), subject })}
+                  label={remindLabel}
+                  accessibilityLabel={t('actionFor', { action: remindLabel, subject })}
+                  isDisabled={wasReminded}
                   onPress={remindDebtor}
                 />
               )}

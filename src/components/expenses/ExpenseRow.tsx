@@ -27,6 +27,7 @@ function describeEffect(
   expense: Expense,
   { actor, team }: TeamDetails
 ): { value?: string; valueColor?: ColorToken; valueCaption: string } {
+  if (expense.deletedAt !== null) return { valueCaption: t('expenses:row.deleted') };
   const share = getMemberAmount(expense.shares, actor.id);
   const net = getMemberAmount(expense.paidAmounts, actor.id) - share;
   if (net > 0)

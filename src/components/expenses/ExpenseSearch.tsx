@@ -27,16 +27,18 @@ export function ExpenseSearch({
   group: TeamDetails;
   initialFilter: Omit<ExpenseFilter, 'query'>;
 }): ReactNode {
-  const { t } = useTranslation(['expenses', 'common']);
+  const { t } = useTranslation(['expenses', 'groups', 'common']);
   const [filter, setFilter] = useState<ExpenseFilter>({ query: '', ...initialFilter });
   const { expenses, totalsByMonth } = useExpenseSearch(group, useDeferredValue(filter));
   const categories = useCategoryList(group.team.id);
+  const showsDeleted = filter.status === 'deleted';
+  const formatMonthTotal = (month: string): string => formatMoney(totalsByMonth.get(month) ?? 0, group.team.currency);
   const updateFilter = (changes: Partial<ExpenseFilter>): void =>
     setFilter((previous) => ({ ...previous, ...changes }));
 
   return (
     <Screen
-      title={t('search.title')}
+      title={t(showsDeleted ? 'groups:settings.deletedExpenses' : 'search.title')}
       subtitle={group.team.name}
       tabs={
         <SearchField
@@ -50,7 +52,7 @@ export function ExpenseSearch({
       <MonthList
         items={expenses}
         renderRow={(expense) => <ExpenseRow expense={expense} group={group} />}
-        formatMonthTotal={(month) => formatMoney(totalsByMonth.get(month) ?? 0, group.team.currency)}
+        formatMonthTotal={showsDeleted ? undefined : formatMonthTotal}
         header={
           <ChipRow wraps>
             <DateRangeFilter value={filter.dateRange} onChange={(dateRange) => updateFilter({ dateRange })} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Expense, MemberAmount } from '@/core/expenses/records';
+import { allocateShares, getMemberAmount } from '@/core/expenses/split';
 import { canRecordPayment } from '@/core/settlements/permissions';
 import { isCurrentMember } from '@/core/teams/access';
 import { MemberAvatar } from '@/src/components/members/MemberAvatar';
@@ -11,6 +12,12 @@ import type { TeamDetails } from '@/src/hooks/useTeam';
 import { formatMoney } from '@/src/utils/format';
 
 const STATUS_TONES = { paid: 'positive', claimed: 'warning', unpaid: 'negative' } as const;
+
+/** The member's share in the currency that the expense was entered in. */
+function formatOriginalShare(expense: Expense, memberId: string): string {
+  const share = getMemberAmount(allocateShares(expense.amount, expense), memberId);
+  return formatMoney(expense.isRefund ? -share : share, expense.currency);
+}
 
 export function ShareRow({
   expense,
@@ -46,6 +53,7 @@ export function ShareRow({
         )
       }
       value={formatMoney(amount, group.team.currency)}
+      valueCaption={expense.currency === group.team.currency ? undefined : formatOriginalShare(expense, memberId)}
       onPress={
         payment && (() => showOverlay(<PaymentSheet group={group} suggestion={payment} expenseId={expense.id} />))
       }

@@ -7,6 +7,7 @@ import { GroupDebtRow } from '@/src/components/groups/GroupDebtRow';
 import { LinkReviewRow } from '@/src/components/links/LinkReviewRow';
 import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { ClaimToDecideRow } from '@/src/components/payments/ClaimToDecideRow';
+import { PausedRecurrenceRow } from '@/src/components/recurrences/PausedRecurrenceRow';
 import { TaskRow } from '@/src/components/tasks/TaskRow';
 import { LinkButton, ListRow, RowGroup, Section } from '@/src/components/ui';
 import { useDueCardBills } from '@/src/hooks/useAccounts';
@@ -16,6 +17,7 @@ import { useGroupDebts } from '@/src/hooks/useGroupDebts';
 import { useLinkReviews } from '@/src/hooks/useLinks';
 import { useClaimsToDecide } from '@/src/hooks/usePayments';
 import { useReceivedInvites } from '@/src/hooks/useReceivedInvites';
+import { usePausedRecurrences } from '@/src/hooks/useRecurrences';
 import { useTasksDueToday } from '@/src/hooks/useTasks';
 
 const INITIAL_ROW_COUNT = 5;
@@ -30,6 +32,7 @@ export function PendingActions(): ReactNode {
   const groupDebts = useGroupDebts();
   const bills = useDueCardBills();
   const reviews = useLinkReviews();
+  const recurrences = usePausedRecurrences();
   const debts = useDebtsToSign();
   const tasks = useTasksDueToday();
   const approvals = useWaitingApprovals();
@@ -40,6 +43,7 @@ export function PendingActions(): ReactNode {
     ...bills.map((bill) => <CardBillRow key={bill.account.id} bill={bill} />),
     ...groupDebts.map((debt) => <GroupDebtRow key={debt.team.id} debt={debt} />),
     ...reviews.map((review) => <LinkReviewRow key={review.transaction.id} review={review} />),
+    ...recurrences.map((recurrence) => <PausedRecurrenceRow key={recurrence.id} recurrence={recurrence} />),
     ...debts.map((debt) => <DebtRow key={debt.id} debt={debt} />),
     ...tasks.map((task) => <TaskRow key={task.id} task={task} />),
     ...approvals.map((approval) => <ApprovalRow key={`approval:${approval.id}`} approval={approval} />),

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, confirmAction, Inline, KeyValueRow, Notice, Stack, Text } from '@/src/components/ui';
 import { useEnteredValues } from '@/src/hooks/useEnteredValues';
 import { useRefusedEdits, type QueueEntry } from '@/src/hooks/useSyncStatus';
-import { formatTimestamp } from '@/src/utils/format';
+import { formatTimestamp, joinDetails } from '@/src/utils/format';
 
 export function RefusedEditCard({ entry }: { entry: QueueEntry }): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
   const { retryEntry, discardEntry } = useRefusedEdits();
-  const { title, rows } = useEnteredValues(entry.mutation);
+  const { title, parentName, rows } = useEnteredValues(entry.mutation);
 
   async function confirmDiscard(): Promise<void> {
     if (
@@ -27,7 +27,7 @@ export function RefusedEditCard({ entry }: { entry: QueueEntry }): ReactNode {
       <Stack>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="muted">
-          {formatTimestamp(entry.queuedAt)}
+          {joinDetails(parentName, formatTimestamp(entry.queuedAt))}
         </Text>
       </Stack>
       <Notice tone="warning" message={entry.refusal?.message ?? ''} />

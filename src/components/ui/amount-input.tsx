@@ -15,6 +15,8 @@ export interface AmountInputProps {
   currency: string;
   /** If omitted, the currency is fixed. */
   onCurrencyChange?: (currency: string) => void;
+  /** Listed first in the currency picker. */
+  recentCurrencies?: readonly string[];
   label?: string;
   error?: string;
   autoFocus?: boolean;
@@ -26,6 +28,7 @@ export function AmountInput({
   value,
   currency,
   onCurrencyChange,
+  recentCurrencies,
   label,
   error,
   ...inputProps
@@ -40,7 +43,7 @@ export function AmountInput({
     TEXT_STYLES[findFittingVariant(['amountInput', 'lead', 'headline'], characterCount, maxWidth)];
 
   async function changeCurrency(): Promise<void> {
-    const pickedCurrency = await pickCurrency(currency);
+    const pickedCurrency = await pickCurrency(currency, recentCurrencies);
     if (pickedCurrency) onCurrencyChange?.(pickedCurrency);
   }
 

@@ -2,6 +2,7 @@ import uniqueId from 'lodash/uniqueId';
 import { createContext, useContext, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { hideToast } from '@/src/hooks/useToast';
 
 export interface Overlay {
   id: string;
@@ -22,6 +23,8 @@ const dismissHandlers = new Map<string, () => void>();
  */
 export function showOverlay(element: ReactNode): Promise<void> {
   Keyboard.dismiss();
+  // An earlier toast would cover the sheet's first field.
+  hideToast();
   return new Promise((resolve) => {
     const id = uniqueId();
     function close(): void {

@@ -109,8 +109,8 @@ export function pickOption<Value extends string | number | null>(
   return promptForValue<Value>((onPick) => <OptionSheet {...prompt} onPick={onPick} />);
 }
 
-export function pickCurrency(value: string): Promise<string | undefined> {
-  const firstCodes = [value, suggestCurrency(), ...COMMON_CURRENCIES];
+export function pickCurrency(value: string, recentCurrencies: readonly string[] = []): Promise<string | undefined> {
+  const firstCodes = [value, ...recentCurrencies, suggestCurrency(), ...COMMON_CURRENCIES];
   const currencies = sortBy(
     CURRENCIES,
     ({ code }) => (firstCodes.includes(code) ? firstCodes.indexOf(code) : firstCodes.length),

@@ -9,6 +9,7 @@ import { FormRepeatField } from '@/src/components/recurrences/FormRepeatField';
 import { Divider, IconButton, Inline } from '@/src/components/ui';
 import { useSelectableAccounts } from '@/src/hooks/useAccounts';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
+import { useGroupExpenses } from '@/src/hooks/useGroupLedger';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { getExpenseFormValues, type ExpensePrefill } from '@/src/validation/expenseDefaults';
 import {
@@ -23,6 +24,8 @@ import { ConversionFields } from './ConversionFields';
 import { NoteAndCategoryFields } from './NoteAndCategoryFields';
 import { PaidAmountsEditor, PayerTile } from './PayerFields';
 import { SplitEditor } from './SplitEditor';
+
+const RECENT_EXPENSE_COUNT = 20;
 
 interface ExpenseFormSheetProps extends PropsWithChildren {
   title: string;
@@ -47,6 +50,7 @@ export function ExpenseFormSheet({
 }: ExpenseFormSheetProps): ReactNode {
   const { t } = useTranslation(['expenses', 'common']);
   const accounts = useSelectableAccounts(paidFrom?.account?.id);
+  const recentExpenses = useGroupExpenses(group.team.id).slice(0, RECENT_EXPENSE_COUNT);
   const schema = createExpenseFormSchema(group.team.currency, paidFrom && { memberId: group.actor.id, accounts });
   const form = useSchemaForm(schema, {
     ...getExpenseFormValues(group, prefill),
@@ -85,6 +89,7 @@ export function ExpenseFormSheet({
         name="amount"
         currency={currency}
         onCurrencyChange={changeCurrency}
+        recentCurrencies={recentExpenses.map((expense) => expense.currency)}
         autoFocus={prefill.amount === undefined}
       />
       <ConversionFields form={form} group={group} />
