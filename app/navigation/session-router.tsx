@@ -20,7 +20,7 @@ interface SignedInProps {
 function ProfileRouter({ userId, linkUrl }: SignedInProps): ReactNode {
   const user = useRecord('user', userId);
   if (user?.name) return <MainNavigator initialUrl={linkUrl} />;
-  return <OverlayHost>{user ? <ProfileSetupScreen /> : <FirstSyncScreen />}</OverlayHost>;
+  return <OverlayHost>{user ? <ProfileSetupScreen linkUrl={linkUrl} /> : <FirstSyncScreen />}</OverlayHost>;
 }
 
 function SignedInApp(props: SignedInProps): ReactNode {

@@ -91,3 +91,11 @@ export function getShareStatus(view: LedgerView, expense: Expense, memberId: str
     'paid'
   );
 }
+
+/** Credit too small for a whole share goes to the first outstanding one. Returns null for any other share. */
+export function findPartialRemainder(view: LedgerView, expense: Expense, memberId: string): number | null {
+  const shares = listOutstandingShares(view, expense.teamId, memberId);
+  const credit = sumBy(shares, 'amount') + (getBalances(view, expense.teamId).get(memberId) ?? 0);
+  const [firstShare] = shares;
+  return firstShare?.expense.id === expense.id && credit > 0 ? firstShare.amount - credit : null;
+}

@@ -51,6 +51,7 @@ export const expenseStrings = {
     converted: '{{amount}} at a rate of {{rate}}',
     charged: '{{amount}} charged',
     deleted: 'This expense is deleted. It counts in no balance or total.',
+    remaining: '{{amount}} left',
     deletedToast: 'Expense deleted',
     statuses: { paid: 'Paid', claimed: 'Claimed', unpaid: 'Unpaid' },
   },

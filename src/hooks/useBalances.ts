@@ -3,6 +3,7 @@ import { getBalances, type Balances } from '@/core/balances/balances';
 import { explainBalance, type BalanceExplanation } from '@/core/balances/explainBalance';
 import { getPaymentPlan, type PlanLine } from '@/core/balances/plan';
 import {
+  findPartialRemainder,
   getShareStatus,
   listOutstandingShares,
   type OutstandingShare,
@@ -39,14 +40,23 @@ export function useOutstandingShares(teamId: string, memberId: string): Outstand
   return useMemo(() => listOutstandingShares(view, teamId, memberId), [view, teamId, memberId]);
 }
 
-export function useShareSettlement(
-  expense: Expense,
-  memberId: string
-): { status: ShareStatus; suggestedPayment: PlanLine | null } {
+interface ShareSettlement {
+  status: ShareStatus;
+  suggestedPayment: PlanLine | null;
+  /** Null unless the share is unpaid and partly covered. */
+  remainingAmount: number | null;
+}
+
+export function useShareSettlement(expense: Expense, memberId: string): ShareSettlement {
   const view = useRecordView('team', 'membership', 'expense', 'settlement');
   return useMemo(() => {
     const status = getShareStatus(view, expense, memberId);
-    return { status, suggestedPayment: status === 'unpaid' ? suggestSharePayment(view, expense, memberId) : null };
+    if (status !== 'unpaid') return { status, suggestedPayment: null, remainingAmount: null };
+    return {
+      status,
+      suggestedPayment: suggestSharePayment(view, expense, memberId),
+      remainingAmount: findPartialRemainder(view, expense, memberId),
+    };
   }, [view, expense, memberId]);
 }
 

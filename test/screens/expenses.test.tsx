@@ -132,6 +132,20 @@ test('"Why?" subtracts the paid part of a share', async () => {
   expect(await screen.findByText('Already covered')).toBeOnTheScreen();
 });
 
+test('a partly paid share shows its remainder', async () => {
+  const expenseId = await addExpense(ana, group, { amount: 6000 });
+  await addPayment(ana, group, { from: 'Ben', to: 'Ana', amount: 500 });
+  await renderApp(api, ben, `/groups/expense/${expenseId}`);
+  expect(await screen.findByText('$15.00 left')).toBeOnTheScreen();
+});
+
+test('Remind is disabled after a reminder', async () => {
+  await addExpense(ana, group, { amount: 6000, split: ['Ben'] });
+  await renderApp(api, ana, `/groups/group/${group.id}?tab=balances`);
+  await pressButton(/^Remind:/);
+  expect(await screen.findByRole('button', { name: /^Reminded:/ })).toBeDisabled();
+});
+
 test('a payment above the debt shows the excess', async () => {
   await addExpense(ana, group, { amount: 6000, split: ['Ben'] });
   await renderApp(api, ben, `/groups/group/${group.id}?tab=balances`);

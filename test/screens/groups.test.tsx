@@ -91,3 +91,22 @@ test('a refused edit says "Not allowed" and keeps what was typed', async () => {
   expect(await screen.findByText('Light bulbs')).toBeOnTheScreen();
   expect(screen.getByText('$12.50')).toBeOnTheScreen();
 });
+
+test('a member who owes money sees why Leave is disabled', async () => {
+  const group = await createGroup(ana, [ben]);
+  await addExpense(ana, group, { amount: 6000 });
+  await renderApp(api, ben, `/groups/members/${group.id}`);
+
+  expect(await screen.findByRole('button', { name: 'Leave' })).toBeDisabled();
+  expect(screen.getByText('You still owe $30.00. Settle up before you leave.')).toBeOnTheScreen();
+});
+
+test('archiving a group with open balances asks first', async () => {
+  const group = await createGroup(ana, [ben]);
+  await addExpense(ana, group, { amount: 6000 });
+  await renderApp(api, ana, `/groups/group/${group.id}/settings`);
+
+  await pressButton(/Archive group/);
+
+  expect(await screen.findByText('Archive with open balances?')).toBeOnTheScreen();
+});

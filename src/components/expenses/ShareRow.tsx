@@ -29,7 +29,7 @@ export function ShareRow({
   group: TeamDetails;
 }): ReactNode {
   const { t } = useTranslation(['expenses', 'balances']);
-  const { status, suggestedPayment } = useShareSettlement(expense, memberId);
+  const { status, suggestedPayment, remainingAmount } = useShareSettlement(expense, memberId);
   // A former member lacks the records from which other members' statuses are derived.
   const hasStatus = expense.deletedAt === null && (isCurrentMember(group.actor) || memberId === group.actor.id);
   const payment =
@@ -44,6 +44,11 @@ export function ShareRow({
         hasStatus && (
           <Inline gap="sm" wraps>
             <Badge tone={STATUS_TONES[status]} label={t(`detail.statuses.${status}`)} />
+            {remainingAmount !== null && (
+              <Text variant="caption" color="muted">
+                {t('detail.remaining', { amount: formatMoney(remainingAmount, group.team.currency) })}
+              </Text>
+            )}
             {payment && (
               <Text variant="captionStrong" color="primary">
                 {t('balances:markPaid')}

@@ -11,7 +11,10 @@ export function DefaultSplitNotice({ group }: { group: TeamDetails }): ReactNode
   const omittedMembers = participantIds ? group.currentMembers.filter(({ id }) => !participantIds.includes(id)) : [];
   if (omittedMembers.length === 0) return null;
 
-  const editAction = { label: t('changeDefaultSplit'), onPress: () => showOverlay(<DefaultSplitSheet group={group} />) };
+  const editAction = {
+    label: t('changeDefaultSplit'),
+    onPress: () => showOverlay(<DefaultSplitSheet group={group} />),
+  };
   return (
     <Notice
       icon="pie-chart-outline"

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Stack } from './layout';
-import { COLUMN_STYLE, HeroOverlap, ScreenLayoutContext } from './screen-layout';
+import { COLUMN_STYLE, HeroOverlap, KEYBOARD_SCROLL_PROPS, ScreenLayoutContext } from './screen-layout';
 
 export interface ScreenListFrameProps {
   /** Scrolls with the list, above the first item. */
@@ -52,7 +52,7 @@ export function ScreenList<Item extends { id: string }>({
         </View>
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       onEndReachedThreshold={2}
       {...listProps}
     />
