@@ -50,7 +50,6 @@ export const transactionPurposeSchema = z.enum([
   'goal',
   'trade',
 ]);
-export type TransactionPurpose = z.infer<typeof transactionPurposeSchema>;
 
 export const transactionSchema = baseRecordSchema.extend({
   userId: idSchema,

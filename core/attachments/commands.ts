@@ -5,7 +5,7 @@ import { assertAllowed } from '@/core/commands/refusal';
 import { deleteRecord, insertRecord, requireRecord } from '@/core/commands/write';
 import { toScopeFields } from '@/core/records/definition';
 import { idInputSchema } from '@/core/records/fields';
-import { getRecordScope, isRecordType } from '@/core/records/registry';
+import { getRecordScope } from '@/core/records/registry';
 import type { TypedRecord } from '@/core/records/scopeRecords';
 import { canSeeRecord } from '@/core/sync/audience';
 import { requireTeamAccess } from '@/core/teams/access';
@@ -20,7 +20,6 @@ async function requireVisibleParent(
   { parentType, parentId }: AttachmentParent
 ): Promise<TypedRecord> {
   const type = getParentRecordType(parentType);
-  if (!isRecordType(type)) throw new Error(`parentType ${parentType} has no record type`);
   const record = await requireRecord(context, type, parentId);
   assertAllowed(await canSeeRecord(context.records, context.actorId, type, record));
   return { type, record };

@@ -28,7 +28,9 @@ export function hasParent(file: AttachmentParent, { parentType, parentId }: Atta
 }
 
 /** The API calls a `settlement` record a "payment". Every other parent type is named after its record type. */
-export function getParentRecordType(parentType: AttachmentParentType): string {
+export function getParentRecordType(
+  parentType: AttachmentParentType
+): Exclude<AttachmentParentType, 'payment'> | 'settlement' {
   return parentType === 'payment' ? 'settlement' : parentType;
 }
 

@@ -1,7 +1,7 @@
 import type { CommandContext } from '@/core/commands/context';
 import { requireRecord, updateRecord } from '@/core/commands/write';
 import { isCurrentMember, sortMembers } from '@/core/teams/access';
-import { CLEARED_INVITE, hasMoneyHistory } from '@/core/teams/invites';
+import { closeInvite, hasMoneyHistory } from '@/core/teams/invites';
 import type { Membership, Role, Team } from '@/core/teams/records';
 import { deleteScope } from './deleteScope';
 import { DELETED_USER_NAME } from './requests';
@@ -39,16 +39,11 @@ export async function anonymizeMemberships(
   invitedMemberIds: readonly string[]
 ): Promise<void> {
   for (const member of await context.records.getMany('membership', invitedMemberIds)) {
-    updateRecord(context, 'membership', member, {
-      ...CLEARED_INVITE,
-      name: member.userId === null ? DELETED_USER_NAME : member.name,
-      status: isCurrentMember(member) ? 'active' : 'removed',
-    });
+    await closeInvite(context, member, { name: member.userId === null ? DELETED_USER_NAME : member.name });
   }
 
   for (const member of await context.records.list('membership', 'userId', context.actorId)) {
-    updateRecord(context, 'membership', member, {
-      ...CLEARED_INVITE,
+    await closeInvite(context, member, {
       userId: null,
       name: DELETED_USER_NAME,
       role: 'member',

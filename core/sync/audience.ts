@@ -1,13 +1,7 @@
 import { getParentRecordType } from '@/core/attachments/records';
 import type { FormerMember, Scope } from '@/core/records/definition';
 import type { RecordReader } from '@/core/records/reader';
-import {
-  getRecordDefinition,
-  getRecordScope,
-  isRecordType,
-  type AnyRecord,
-  type RecordType,
-} from '@/core/records/registry';
+import { getRecordDefinition, getRecordScope, type AnyRecord, type RecordType } from '@/core/records/registry';
 
 export interface ScopeUser {
   userId: string;
@@ -36,7 +30,6 @@ export async function isVisibleToScopeUser(
   if (!user.formerMember) return true;
   if (type === 'attachment' && 'parentType' in record) {
     const parentType = getParentRecordType(record.parentType);
-    if (!isRecordType(parentType)) return false;
     const [parent] = await reader.getMany(parentType, [record.parentId]);
     return parent !== undefined && isVisibleToScopeUser(reader, user, parentType, parent);
   }

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { logActivity } from '@/core/activity/logActivity';
 import type { CommandContext } from '@/core/commands/context';
 import { Refusal } from '@/core/commands/refusal';
-import { requireRecord, updateRecord } from '@/core/commands/write';
+import { deleteRecord, insertRecord, requireRecord, updateRecord } from '@/core/commands/write';
 import { DAY_MS } from '@/core/dates';
 import { listInvolvedMemberIds } from '@/core/expenses/records';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { emailSchema, idSchema } from '@/core/records/fields';
-import { isCurrentMember, requireTeamAccess, type TeamAccess } from './access';
+import { hasRole, isCurrentMember, requireTeamAccess, type TeamAccess } from './access';
 import { assertBelowMemberLimit } from './members';
 import { getTeamTarget } from './notificationTarget';
-import { teamKindSchema, type Membership } from './records';
+import { teamKindSchema, type Invitation, type Membership } from './records';
 
 export const INVITE_LIFETIME_DAYS = 7;
 const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
@@ -40,7 +40,16 @@ const receivedInviteSchema = inviteSummarySchema.extend({ memberId: z.string() }
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 export const receivedInvitesSchema = z.object({ invites: z.array(receivedInviteSchema) });
 
-export const CLEARED_INVITE = { invitedEmail: null, inviteExpiresAt: null };
+/** Applies `patch` to the membership and deletes its invitation, if it has one. */
+export async function closeInvite(
+  context: CommandContext,
+  member: Membership,
+  patch: Partial<Membership> = {}
+): Promise<void> {
+  const invitation = await context.records.get('invitation', member.id);
+  if (invitation) deleteRecord(context, 'invitation', invitation);
+  updateRecord(context, 'membership', member, { status: isCurrentMember(member) ? 'active' : 'removed', ...patch });
+}
 
 /** Marks a name-only or former member as invited. The server stores the code separately. */
 export async function openInvite(
@@ -51,30 +60,36 @@ export async function openInvite(
   const member = await requireRecord(context, 'membership', memberId);
   const access = await requireTeamAccess(context, member.teamId, 'manager');
   if (member.userId && isCurrentMember(member)) throw new Refusal(409, 'This person has already joined');
-  updateRecord(context, 'membership', member, {
-    status: isCurrentMember(member) ? 'invited' : 'removed',
-    // A new invitation replaces the previous one, so the previous address must lose access too.
-    invitedEmail: email ?? null,
-    inviteExpiresAt: context.now + INVITE_LIFETIME_MS,
+  await closeInvite(context, member, { status: isCurrentMember(member) ? 'invited' : 'removed' });
+  await insertRecord(context, 'invitation', {
+    id: memberId,
+    teamId: member.teamId,
+    email: email ?? null,
+    issuerId: access.actor.id,
+    expiresAt: context.now + INVITE_LIFETIME_MS,
   });
   return access;
 }
 
-function getInviteIssueTime({ inviteExpiresAt }: Membership): number {
-  return (inviteExpiresAt ?? 0) - INVITE_LIFETIME_MS;
+export function isInvitationValid({ expiresAt }: Invitation, issuer: Membership | undefined, now: number): boolean {
+  return now <= expiresAt && hasRole(issuer, 'manager');
 }
 
-async function requireInvitedMember(context: CommandContext, memberId: string | undefined): Promise<Membership> {
-  const member = memberId && (await context.records.get('membership', memberId));
-  if (!member || (member.inviteExpiresAt ?? 0) < context.now) {
+async function requireInvitation(context: CommandContext, memberId: string | undefined): Promise<Invitation> {
+  const invitation = memberId && (await context.records.get('invitation', memberId));
+  if (
+    !invitation ||
+    !isInvitationValid(invitation, await context.records.get('membership', invitation.issuerId), context.now)
+  ) {
     throw new Refusal(404, 'This code is wrong, used or expired. Ask for a new invitation.');
   }
-  return member;
+  return invitation;
 }
 
 /** `memberId` is the membership that the code was issued for, or undefined for an unknown code. */
 export async function describeInvite(context: CommandContext, memberId: string | undefined): Promise<InviteSummary> {
-  const member = await requireInvitedMember(context, memberId);
+  const invitation = await requireInvitation(context, memberId);
+  const member = await requireRecord(context, 'membership', invitation.id);
   const team = await requireRecord(context, 'team', member.teamId);
   return { teamId: team.id, teamName: team.name, teamKind: team.kind, memberName: member.name };
 }
@@ -90,7 +105,8 @@ export async function hasMoneyHistory(context: CommandContext, { id, teamId }: M
 
 /** Gives the invited membership to the actor. A former member gets their earlier membership back instead. */
 export async function acceptInvite(context: CommandContext, memberId: string | undefined): Promise<void> {
-  const invited = await requireInvitedMember(context, memberId);
+  const invitation = await requireInvitation(context, memberId);
+  const invited = await requireRecord(context, 'membership', invitation.id);
   const user = await requireRecord(context, 'user', context.actorId);
   const team = await requireRecord(context, 'team', invited.teamId);
   const members = await context.records.list('membership', 'teamId', team.id);
@@ -100,19 +116,18 @@ export async function acceptInvite(context: CommandContext, memberId: string | u
   if (invited.userId && invited.userId !== user.id) throw new Refusal(403, 'This invitation is for another account');
   if (joining.id !== invited.id) {
     // Otherwise a manager could keep a code and use it to undo their own removal.
-    if (getInviteIssueTime(invited) <= (joining.removedAt ?? 0)) {
+    if (invitation.createdAt <= (joining.removedAt ?? 0)) {
       throw new Refusal(403, 'This invitation is from before you left. Ask for a new one.');
     }
     if (await hasMoneyHistory(context, invited)) {
       throw new Refusal(409, 'You were a member before. Ask to be invited from the list of former members.');
     }
-    updateRecord(context, 'membership', invited, { ...CLEARED_INVITE, status: 'removed', removedAt: context.now });
+    await closeInvite(context, invited, { status: 'removed', removedAt: context.now });
   } else if (!isCurrentMember(invited)) {
     assertBelowMemberLimit(members);
   }
 
-  updateRecord(context, 'membership', joining, {
-    ...CLEARED_INVITE,
+  await closeInvite(context, joining, {
     userId: user.id,
     name: user.name || invited.name,
     role: invited.role,

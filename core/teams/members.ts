@@ -22,8 +22,6 @@ export async function insertMember(
     ...fields,
     status: 'active',
     position: Math.max(-1, ...members.map(({ position }) => position)) + 1,
-    invitedEmail: null,
-    inviteExpiresAt: null,
     removedAt: null,
     remindedAt: {},
   });

@@ -9,7 +9,7 @@ import { formatAmount } from '@/core/money';
 import { notifyUsers } from '@/core/notifications/notifyUsers';
 import { idInputSchema, idSchema, nameSchema } from '@/core/records/fields';
 import { isCurrentMember, requireTeamAccess, type TeamAccess } from './access';
-import { CLEARED_INVITE } from './invites';
+import { closeInvite } from './invites';
 import { insertMember } from './members';
 import { getTeamTarget } from './notificationTarget';
 import { assignableRoleSchema, type Membership } from './records';
@@ -26,8 +26,8 @@ async function requireManagedMember(
   return { ...access, member };
 }
 
-function markRemoved(context: CommandContext, member: Membership, action: 'left' | 'removed'): void {
-  updateRecord(context, 'membership', member, { status: 'removed', removedAt: context.now, ...CLEARED_INVITE });
+async function markRemoved(context: CommandContext, member: Membership, action: 'left' | 'removed'): Promise<void> {
+  await closeInvite(context, member, { status: 'removed', removedAt: context.now });
   logActivity(context, 'membership', member, action);
 }
 
@@ -71,7 +71,7 @@ export const membershipCommands = {
       const { member, team, actor } = await requireManagedMember(context, id);
       // Removing oneself would bypass the balance check of membership.leave.
       assertAllowed(member.id !== actor.id);
-      markRemoved(context, member, 'removed');
+      await markRemoved(context, member, 'removed');
       await notifyUsers(context, [member.userId], { type: 'memberRemoved', ...getTeamTarget(team) });
     },
   }),
@@ -89,7 +89,7 @@ export const membershipCommands = {
           `${balance < 0 ? 'You still owe' : 'You are still owed'} ${amount}. Settle up before you leave.`
         );
       }
-      markRemoved(context, actor, 'left');
+      await markRemoved(context, actor, 'left');
     },
   }),
 
@@ -99,10 +99,7 @@ export const membershipCommands = {
       const member = await requireRecord(context, 'membership', id);
       await requireTeamAccess(context, member.teamId, 'manager', { allowsArchived: true });
       if (member.userId && isCurrentMember(member)) throw new Refusal(409, 'This person has already joined');
-      updateRecord(context, 'membership', member, {
-        status: isCurrentMember(member) ? 'active' : 'removed',
-        ...CLEARED_INVITE,
-      });
+      await closeInvite(context, member);
     },
   }),
 };

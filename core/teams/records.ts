@@ -49,13 +49,21 @@ const membershipSchema = baseRecordSchema.extend({
   status: membershipStatusSchema,
   /** Index in the member list, which decides remainders and ties. */
   position: z.int(),
-  invitedEmail: z.string().nullable(),
-  inviteExpiresAt: timestampSchema.nullable(),
   removedAt: timestampSchema.nullable(),
   /** When each creditor, by membership id, last reminded this member to pay. */
   remindedAt: z.record(idSchema, timestampSchema),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+/** The open invitation of the membership with the same id. It is separate so that former members do not see it. */
+const invitationSchema = baseRecordSchema.extend({
+  teamId: idSchema,
+  email: z.string().nullable(),
+  /** Membership id. The invitation is valid only while this member is a manager. */
+  issuerId: idSchema,
+  expiresAt: timestampSchema,
+});
+export type Invitation = z.infer<typeof invitationSchema>;
 
 export const teamRecords = {
   team: defineRecord({
@@ -70,4 +78,5 @@ export const teamRecords = {
     getScope: getScopeFromFields,
     isVisibleToFormerMember: wasCreatedBeforeRemoval,
   }),
+  invitation: defineRecord({ schema: invitationSchema, indexes: ['teamId'], getScope: getScopeFromFields }),
 };

@@ -6,7 +6,7 @@ import type { User } from '@/core/users/records';
 import type { Queryable } from './client';
 import { RECORD_TABLES } from './recordTables';
 import { debts } from './schema/debts';
-import { memberships } from './schema/teams';
+import { invitations } from './schema/teams';
 import { users } from './schema/users';
 
 /** Reads the foreign keys of the table, so that a new record type is covered without a change here. */
@@ -36,7 +36,7 @@ export async function selectUserReferences(database: Queryable, { id, email }: U
   const isDraftToUser = and(eq(debts.status, 'draft'), eq(debts.counterpartyEmail, email));
   return {
     idReferences,
-    invitedMemberIds: await selectRecordIds(database, 'membership', eq(memberships.invitedEmail, email)),
+    invitedMemberIds: await selectRecordIds(database, 'invitation', eq(invitations.email, email)),
     draftDebtIds: await selectRecordIds(database, 'debt', isDraftToUser),
   };
 }

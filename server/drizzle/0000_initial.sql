@@ -541,6 +541,17 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_status_check" CHECK ("tasks"."status" in ('open', 'submitted', 'approved', 'rejected', 'done'))
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"version" integer NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"team_id" uuid NOT NULL,
+	"email" text,
+	"issuer_id" uuid NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -552,8 +563,6 @@ CREATE TABLE "memberships" (
 	"role" text NOT NULL,
 	"status" text NOT NULL,
 	"position" integer NOT NULL,
-	"invited_email" text,
-	"invite_expires_at" bigint,
 	"removed_at" bigint,
 	"reminded_at" jsonb NOT NULL,
 	CONSTRAINT "memberships_role_check" CHECK ("memberships"."role" in ('owner', 'manager', 'member', 'viewer')),
@@ -673,6 +682,9 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_board_id_boards_id_fk" FOREIGN KEY ("b
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_memberships_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_finished_by_memberships_id_fk" FOREIGN KEY ("finished_by") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_id_memberships_id_fk" FOREIGN KEY ("id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_issuer_id_memberships_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -761,7 +773,8 @@ CREATE INDEX "tasks_project_id_index" ON "tasks" USING btree ("project_id");--> 
 CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "tasks_finished_by_index" ON "tasks" USING btree ("finished_by");--> statement-breakpoint
 CREATE INDEX "tasks_remind_at_index" ON "tasks" USING btree ("remind_at") WHERE "tasks"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "invitations_team_id_index" ON "invitations" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_team_id_user_id_index" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "memberships_invited_email_index" ON "memberships" USING btree ("invited_email");--> statement-breakpoint
 CREATE INDEX "teams_owner_id_index" ON "teams" USING btree ("owner_id");

@@ -4,7 +4,7 @@ import { idSchema } from '@/core/records/fields';
 import { acceptInvite, describeInvite, inviteSummarySchema, receivedInvitesSchema } from '@/core/teams/invites';
 import type { Api, ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/client';
-import { memberships, teams } from '@/server/db/schema/teams';
+import { invitations, memberships, teams } from '@/server/db/schema/teams';
 import { users } from '@/server/db/schema/users';
 import { runServerCommand } from '@/server/sync/writeTransaction';
 
@@ -22,9 +22,10 @@ async function selectReceivedInvites(
       teamKind: teams.kind,
     })
     .from(users)
-    .innerJoin(memberships, eq(memberships.invitedEmail, users.email))
+    .innerJoin(invitations, eq(invitations.email, users.email))
+    .innerJoin(memberships, eq(memberships.id, invitations.id))
     .innerJoin(teams, eq(teams.id, memberships.teamId))
-    .where(and(eq(users.id, userId), gte(memberships.inviteExpiresAt, Date.now())));
+    .where(and(eq(users.id, userId), gte(invitations.expiresAt, Date.now())));
   if (rows.length === 0) return { invites: [] };
 
   const joinedTeams = await database

@@ -3,7 +3,6 @@ import isMatch from 'lodash/isMatch';
 import noop from 'lodash/noop';
 import { getParentRecordType, type Attachment } from '@/core/attachments/records';
 import { MINUTE_MS } from '@/core/dates';
-import { isRecordType } from '@/core/records/registry';
 import { attachmentStrings } from '@/src/constants/attachments.strings';
 import type { FileStorage } from '@/src/store/fileStorage';
 import type { Upload, UploadQueue } from '@/src/store/uploadQueue';
@@ -87,7 +86,7 @@ export class UploadService {
   private isWaitingForParent({ parentType, parentId }: Upload): boolean {
     const { database, state } = this.runtime.replica;
     const type = getParentRecordType(parentType);
-    if (isRecordType(type) && database.view.get(type, parentId)) return database.isPending(type, parentId);
+    if (database.view.get(type, parentId)) return database.isPending(type, parentId);
     const { pendingCount, refusedEntries } = state.getState();
     return pendingCount > 0 || refusedEntries.some(({ mutation }) => isMatch(mutation, { input: { id: parentId } }));
   }

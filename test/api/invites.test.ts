@@ -51,7 +51,7 @@ test('a revoked code is refused', async () => {
 
 test('an expired code is refused', async () => {
   const code = await issueCode();
-  await server.queryRows('update memberships set invite_expires_at = 1 where id = $1', [memberId]);
+  await server.queryRows('update invitations set expires_at = 1 where id = $1', [memberId]);
   expect(await acceptCode(ben, code)).toBe(404);
 });
 
@@ -88,6 +88,25 @@ describe('an invitation mailed to a registered address', () => {
     await issueCode();
     expect(await acceptWithoutCode(ben)).toBe(404);
   });
+});
+
+test('a code stops working when the manager who issued it is removed', async () => {
+  const { memberIds } = await createGroup(ana, [ben, 'Invitee']);
+  await ana.runCommand('membership.setRole', { id: memberIds.Ben, role: 'manager' });
+  const { code } = await ben.requestJson('/invites', { memberId: memberIds.Invitee });
+  await ana.runCommand('membership.remove', { id: memberIds.Ben });
+
+  expect(await acceptCode(cleo, code)).toBe(404);
+});
+
+test('a former member does not learn an invited address', async () => {
+  const { memberIds } = await createGroup(ana, [ben, 'Invitee']);
+  await ben.pullView();
+  await ana.runCommand('membership.remove', { id: memberIds.Ben });
+  await ana.requestJson('/invites', { memberId: memberIds.Invitee, email: 'private@example.com' });
+
+  expect(JSON.stringify(await ana.pullPage(0))).toContain('private@example.com');
+  expect(JSON.stringify(await ben.pullPage(0))).not.toContain('private@example.com');
 });
 
 test('a code is never synced', async () => {

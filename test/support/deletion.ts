@@ -64,6 +64,7 @@ async function createGroupRecords(user, friend) {
   const soloGroup = await createGroup(user, ['Rosa']);
   await uploadNamedImage(user, 'expense', await addExpense(user, soloGroup, { amount: 500 }));
 
+  await user.requestJson('/invites', { memberId: (await createGroup(user, [friend, 'Invitee'])).memberIds.Invitee });
   const invitingGroup = await createGroup(friend, [user.name]);
   await friend.requestJson('/invites', { memberId: invitingGroup.memberIds[user.name], email: user.email });
 }

@@ -56,7 +56,7 @@ async function removeReferences(context: CommandContext, teamId: string, deleted
 /** True if nobody else has joined or been invited, and `records` hold nothing that was added after the import. */
 function isUnused({ members, actor }: TeamAccess, records: readonly TypedRecord[], { createdAt }: FileImport): boolean {
   return (
-    members.every(({ id, userId, inviteExpiresAt }) => id === actor.id || (!userId && !inviteExpiresAt)) &&
+    members.every(({ id, userId, status }) => id === actor.id || (!userId && status !== 'invited')) &&
     records.every(({ type, record }) => type === 'activity' || record.createdAt === createdAt)
   );
 }

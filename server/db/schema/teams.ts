@@ -34,18 +34,34 @@ export const memberships = pgTable(
     role: text().notNull(),
     status: text().notNull(),
     position: integer().notNull(),
-    invitedEmail: text(),
-    inviteExpiresAt: epochMilliseconds(),
     removedAt: epochMilliseconds(),
     remindedAt: jsonb().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.teamId, table.userId),
     index().on(table.userId),
-    index().on(table.invitedEmail),
     checkEnum(table.role, roleSchema),
     checkEnum(table.status, membershipStatusSchema),
   ]
 );
 
-export const teamTables = { team: teams, membership: memberships };
+export const invitations = pgTable(
+  'invitations',
+  {
+    ...createBaseColumns(),
+    id: uuid()
+      .primaryKey()
+      .references(() => memberships.id),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    email: text(),
+    issuerId: uuid()
+      .notNull()
+      .references(() => memberships.id),
+    expiresAt: epochMilliseconds().notNull(),
+  },
+  (table) => [index().on(table.teamId), index().on(table.email)]
+);
+
+export const teamTables = { team: teams, membership: memberships, invitation: invitations };

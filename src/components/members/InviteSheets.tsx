@@ -7,6 +7,7 @@ import { EmailField } from '@/src/components/auth/CredentialFields';
 import { FormSheet } from '@/src/components/form';
 import { Button, Sheet, Stack, Text } from '@/src/components/ui';
 import { useInviteCreation, type Invite } from '@/src/hooks/useInvites';
+import { useRecord } from '@/src/hooks/useRecordView';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import { showToast } from '@/src/hooks/useToast';
 import { inviteFormSchema } from '@/src/validation/members';
@@ -14,7 +15,8 @@ import { inviteFormSchema } from '@/src/validation/members';
 export function InviteByEmailSheet({ member }: { member: Membership }): ReactNode {
   const { t } = useTranslation('members');
   const { mutateAsync: createInvite } = useInviteCreation();
-  const form = useSchemaForm(inviteFormSchema, { email: member.invitedEmail ?? '' });
+  const invitation = useRecord('invitation', member.id);
+  const form = useSchemaForm(inviteFormSchema, { email: invitation?.email ?? '' });
 
   async function sendInvite({ email }: { email: string }): Promise<void> {
     await createInvite({ memberId: member.id, email });

@@ -7,6 +7,7 @@ import { useBalances } from '@/src/hooks/useBalances';
 import { useCommand } from '@/src/hooks/useCommand';
 import { useRecurrences } from '@/src/hooks/useRecurrences';
 import { useInviteCreation } from '@/src/hooks/useInvites';
+import { useRecord } from '@/src/hooks/useRecordView';
 import { showErrorToast, showToast } from '@/src/hooks/useToast';
 import { formatMoney } from '@/src/utils/format';
 import { InviteByEmailSheet, InviteCodeSheet } from './InviteSheets';
@@ -31,7 +32,8 @@ export function MemberActionsSheet({
   const hasRecurrences = useRecurrences(team.id).length > 0;
   const isCurrent = isCurrentMember(member);
   const hasJoined = isCurrent && member.userId !== null;
-  const hasInvite = member.inviteExpiresAt !== null;
+  const invitation = useRecord('invitation', id);
+  const hasInvite = invitation !== undefined;
 
   function showInviteCode(): void {
     createInvite({ memberId: id }).then(
@@ -95,7 +97,7 @@ export function MemberActionsSheet({
       items={[
         !hasJoined && {
           icon: 'mail-outline',
-          label: t(member.invitedEmail ? 'actions.resend' : 'actions.invite'),
+          label: t(invitation?.email ? 'actions.resend' : 'actions.invite'),
           onPress: () => showOverlay(<InviteByEmailSheet member={member} />),
         },
         !hasJoined && {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCurrentMember } from '@/core/teams/access';
+import { isInvitationValid } from '@/core/teams/invites';
 import type { Membership } from '@/core/teams/records';
 import { Avatar, ListRow, showOverlay } from '@/src/components/ui';
-import { useIsPending } from '@/src/hooks/useRecordView';
+import { useIsPending, useRecord } from '@/src/hooks/useRecordView';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { useCurrentMinute } from '@/src/hooks/useToday';
 import { joinDetails } from '@/src/utils/format';
@@ -18,12 +19,14 @@ export function MemberRow({
 }): ReactNode {
   const { t } = useTranslation('members');
   const now = useCurrentMinute();
+  const invitation = useRecord('invitation', member.id);
+  const issuer = useRecord('membership', invitation?.issuerId);
   const hasActions = canManage && member.role !== 'owner' && member.id !== actor.id;
   const canInvite = hasActions && isCurrentMember(member) && member.userId === null && member.inviteExpiresAt === null;
 
   function describeJoinStatus(): string | false {
-    if (member.inviteExpiresAt === null) return isCurrentMember(member) && member.userId === null && t('notJoined');
-    return member.inviteExpiresAt < now ? t('inviteExpired') : t('invited');
+    if (!invitation) return isCurrentMember(member) && member.userId === null && t('notJoined');
+    return isInvitationValid(invitation, issuer, now) ? t('invited') : t('inviteExpired');
   }
 
   return (
@@ -33,7 +36,7 @@ export function MemberRow({
       subtitle={joinDetails(
         isCurrentMember(member) && t(`roles.${member.role}`),
         describeJoinStatus(),
-        member.invitedEmail
+        invitation?.email
       )}
       isPending={useIsPending('membership', member.id)}
       value={canInvite ? t('invite.label') : undefined}

@@ -73,7 +73,7 @@ export const teamGenerators: Generators = {
     teamId: source.pickTeam('viewer', ({ ownerId }) => ownerId !== source.userId).id,
   }),
   'membership.revokeInvite': (source) => ({
-    id: pickManagedMember(source, ({ inviteExpiresAt }) => inviteExpiresAt !== null).id,
+    id: pickManagedMember(source, ({ status }) => status === 'invited').id,
   }),
   'category.create': (source) => ({
     id: source.createId(),
