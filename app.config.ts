@@ -27,10 +27,14 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-background.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Expo's template and libraries declare these. The app does not use them: the system's pickers need no permission.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },
