@@ -3,7 +3,7 @@ import { commonStrings } from '@/src/constants/common.strings';
 import { TABS } from '@/src/constants/navigation.config';
 import { fillPath, listParamNames, SCREEN_LINKS, SIGNED_OUT_LINKS } from '@/test/support/screenLinks';
 import { createFullScenario, createNoEntriesScenario } from '@/test/support/screenScenarios';
-import { expect, getButton, getVisibleText, test } from './fixtures';
+import { expect, getButton, getTab, getVisibleText, test } from './fixtures';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -21,17 +21,23 @@ async function listViolations(axeBuilder) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
 }
 
+async function switchColorScheme(page, colorScheme) {
+  const previousColor = await page.evaluate(() => document.body.style.backgroundColor);
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction((color) => document.body.style.backgroundColor !== color, previousColor);
+}
+
 /** Runs every axe rule in the light theme and the contrast rule in the dark theme, which changes only colours. */
 async function auditPage(page) {
   await expect(getVisibleText(page, commonStrings.crash.title)).toHaveCount(0);
   await expect(getVisibleText(page, commonStrings.missing.title)).toHaveCount(0);
   expect.soft(await listViolations(createAxeBuilder(page)), `${page.url()} in light`).toEqual([]);
 
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await switchColorScheme(page, 'dark');
   expect
     .soft(await listViolations(createAxeBuilder(page).withRules('color-contrast')), `${page.url()} in dark`)
     .toEqual([]);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await switchColorScheme(page, 'light');
 }
 
 function isOpaque(element) {
@@ -51,8 +57,21 @@ async function auditSheet(page, buttonName) {
   await expect(sheet).toHaveCount(0);
 }
 
+/** The app handles history events only once its signed-in or signed-out navigator has mounted. */
+function waitForNavigator(page) {
+  const signedOutButton = getButton(page, /^(Back|Sign in)$/);
+  return getTab(page, 'Home').or(signedOutButton).first().waitFor();
+}
+
+/** Navigates through the History API, which is several times faster than loading the app again. */
+function pushPath(path) {
+  history.pushState(null, '', path);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
 async function auditScreen(page, { path, title }, params = {}) {
-  await page.goto(fillPath(path, params));
+  await waitForNavigator(page);
+  await page.evaluate(pushPath, fillPath(path, params));
   await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
   await auditPage(page);
 }
