@@ -58,7 +58,7 @@ export const groupStrings = {
     preview: 'You are invited to {{teamName}}, as {{memberName}}.',
     code: 'Invitation code',
     submit: 'Join',
-    alreadyJoined: 'Already joined? Open your groups',
+    alreadyJoined: 'Already joined? Open Groups',
     success: 'You joined {{teamName}}',
   },
 } as const;

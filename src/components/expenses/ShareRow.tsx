@@ -7,6 +7,7 @@ import { isCurrentMember } from '@/core/teams/access';
 import { MemberAvatar } from '@/src/components/members/MemberAvatar';
 import { PaymentSheet } from '@/src/components/payments/PaymentSheet';
 import { Badge, Inline, ListRow, showOverlay, Text } from '@/src/components/ui';
+import { SPACE } from '@/src/constants/theme';
 import { useShareSettlement } from '@/src/hooks/useBalances';
 import type { TeamDetails } from '@/src/hooks/useTeam';
 import { formatMoney } from '@/src/utils/format';
@@ -42,7 +43,7 @@ export function ShareRow({
       title={group.getMemberName(memberId)}
       footer={
         hasStatus && (
-          <Inline gap="sm" wraps>
+          <Inline wraps style={{ columnGap: SPACE.sm }}>
             <Badge tone={STATUS_TONES[status]} label={t(`detail.statuses.${status}`)} />
             {remainingAmount !== null && (
               <Text variant="caption" color="muted">

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION_MS, RADIUS, SIZE, SPACE } from '@/src/constants/theme';
 import { usePalette } from '@/src/hooks/usePalette';
@@ -9,11 +9,20 @@ import { COLUMN_STYLE } from './screen-layout';
 
 const SHEET_TITLE_CLEARANCE = SPACE.xxl + SIZE.touchTarget + 2 * SPACE.md;
 
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 /** Shows the current toast above the floating button, or at the top, where a keyboard cannot cover it. */
 export function ToastHost({ isAtTop }: { isAtTop: boolean }): ReactNode {
   const { toast } = useToast();
   const { top, bottom } = useSafeAreaInsets();
   const palette = usePalette();
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +49,9 @@ export function ToastHost({ isAtTop }: { isAtTop: boolean }): ReactNode {
       style={[
         COLUMN_STYLE,
         { position: 'absolute' },
-        isAtTop ? { top: top + SHEET_TITLE_CLEARANCE } : { bottom: bottom + SIZE.row + SIZE.floatingButtonClearance },
+        isAtTop || isKeyboardVisible
+          ? { top: top + SHEET_TITLE_CLEARANCE }
+          : { bottom: bottom + SIZE.row + SIZE.floatingButtonClearance },
       ]}
     >
       <View

@@ -4,6 +4,9 @@ import { Stack, TextField } from '@/src/components/ui';
 import { SIZE, SPACE } from '@/src/constants/theme';
 import type { ExpenseFormValues } from '@/src/validation/expenses';
 
+/** The field has a fixed width, so larger text would hide digits. */
+const MAX_INPUT_SCALE = 1.2;
+
 interface MemberNumberFieldProps extends FormFieldProps<ExpenseFormValues, string> {
   label: string;
   placeholder: string;
@@ -23,6 +26,7 @@ export function MemberNumberField({ control, name, isAmount, ...props }: MemberN
         inputMode="decimal"
         textAlign="right"
         selectTextOnFocus
+        maxFontSizeMultiplier={MAX_INPUT_SCALE}
         {...props}
       />
     </Stack>
