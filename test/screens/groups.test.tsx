@@ -110,3 +110,12 @@ test('archiving a group with open balances asks first', async () => {
 
   expect(await screen.findByText('Archive with open balances?')).toBeOnTheScreen();
 });
+
+test('a group of name-only members leads to inviting them', async () => {
+  const group = await createGroup(ana, ['Cleo']);
+  await renderApp(api, ana, `/groups/group/${group.id}`);
+
+  await pressButton('Invite');
+
+  expect(await screen.findByRole('button', { name: /Cleo/ })).toHaveTextContent(/Invite/);
+});

@@ -18,7 +18,7 @@ export function GroupStatusNotice({
   if (team.archived) return <Notice tone="warning" icon="archive-outline" message={t('notices.archived')} />;
   if (actor.role === 'viewer') return <Notice icon="eye-outline" message={t('notices.viewer')} />;
   const otherMembers = currentMembers.filter(({ id }) => id !== actor.id);
-  const isShared = otherMembers.some(({ userId, inviteExpiresAt }) => userId !== null || inviteExpiresAt !== null);
+  const isShared = otherMembers.some(({ userId, status }) => userId !== null || status === 'invited');
   if (isShared || !canManage) return null;
   return otherMembers.length > 0 ? (
     <Notice

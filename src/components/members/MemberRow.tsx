@@ -22,7 +22,7 @@ export function MemberRow({
   const invitation = useRecord('invitation', member.id);
   const issuer = useRecord('membership', invitation?.issuerId);
   const hasActions = canManage && member.role !== 'owner' && member.id !== actor.id;
-  const canInvite = hasActions && isCurrentMember(member) && member.userId === null && member.inviteExpiresAt === null;
+  const canInvite = hasActions && isCurrentMember(member) && member.userId === null && !invitation;
 
   function describeJoinStatus(): string | false {
     if (!invitation) return isCurrentMember(member) && member.userId === null && t('notJoined');
