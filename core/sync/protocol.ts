@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/core/limits';
 import { idSchema } from '@/core/records/fields';
 import type { RecordChange } from '@/core/records/registry';
+import { expectedCurrenciesSchema } from './expectedCurrencies';
 
 const fieldStampsSchema = z.record(z.string().max(64), z.int().min(0));
 
@@ -13,6 +14,7 @@ export const mutationSchema = z.object({
   stamps: fieldStampsSchema.optional(),
   /** The stamp of each field that the device had seen before the edit. */
   base: fieldStampsSchema.optional(),
+  currencies: expectedCurrenciesSchema.optional(),
 });
 export type Mutation = z.infer<typeof mutationSchema>;
 

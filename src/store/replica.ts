@@ -5,6 +5,7 @@ import type { CommandCall } from '@/core/commands/registry';
 import { deriveId } from '@/core/ids';
 import { ChangeSet } from '@/core/records/changeSet';
 import { isRecordType, type RecordChange } from '@/core/records/registry';
+import { containsNumber } from '@/core/sync/expectedCurrencies';
 import type { Mutation, MutationResult } from '@/core/sync/protocol';
 import { createMutation } from './createMutation';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -80,7 +81,9 @@ export class Replica {
       for (const call of calls) {
         const queuedAt = firstTime + entries.length;
         const mutation = await createMutation(records, createId(), call, getTime());
-        await executeMutation({ records, actorId: userId, now: queuedAt, isAuthoritative: false }, mutation);
+        const environment = { records, actorId: userId, now: queuedAt, isAuthoritative: false };
+        const currencies = await executeMutation(environment, mutation);
+        if (containsNumber(call.input)) mutation.currencies = currencies;
         entries.push({ formatVersion: QUEUE_FORMAT_VERSION, mutation, queuedAt, refusal: null });
       }
       try {
