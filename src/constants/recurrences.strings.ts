@@ -1,5 +1,6 @@
 export const recurrenceStrings = {
   groupTitle: 'Repeating expenses',
+  personalTitle: 'Repeating entries',
   group: {
     emptyMessage: 'Choose Repeat when you add rent or a regular bill, and it is added for you on each date.',
     createFirst: 'Create first repeating expense',
