@@ -35,7 +35,8 @@ export function getOpenAmount(expense: Expense, memberId: string): number {
 
 /** Spends `credit` on the prioritized shares and then on the rest, stopping at the first that it does not cover. */
 function coverShares(shares: readonly OpenShare[], credit: number, hasPriority: (share: OpenShare) => boolean) {
-  const ordered = partition(shares, hasPriority).flat();
+  const [prioritized, others] = partition(shares, hasPriority);
+  const ordered = prioritized.concat(others);
   let remainingCredit = credit;
   let coveredCount = 0;
   for (const { amount } of ordered) {
@@ -84,18 +85,19 @@ export function listOutstandingShares(view: LedgerView, teamId: string, memberId
   ];
 }
 
-export function getShareStatus(view: LedgerView, expense: Expense, memberId: string): ShareStatus {
-  if (getOpenAmount(expense, memberId) === 0) return 'paid';
-  return (
-    listOutstandingShares(view, expense.teamId, memberId).find((share) => share.expense.id === expense.id)?.status ??
-    'paid'
-  );
+export interface ShareState {
+  status: ShareStatus;
+  /** What is left of an unpaid share that is partly covered. Null for any other share. */
+  remainingAmount: number | null;
 }
 
-/** Credit too small for a whole share goes to the first outstanding one. Returns null for any other share. */
-export function findPartialRemainder(view: LedgerView, expense: Expense, memberId: string): number | null {
-  const shares = listOutstandingShares(view, expense.teamId, memberId);
+export function getShareState(view: LedgerView, expense: Expense, memberId: string): ShareState {
+  const shares = getOpenAmount(expense, memberId) > 0 ? listOutstandingShares(view, expense.teamId, memberId) : [];
+  const share = shares.find((candidate) => candidate.expense.id === expense.id);
+  if (!share) return { status: 'paid', remainingAmount: null };
+
+  // Credit too small for a whole share goes to the first outstanding one.
   const credit = sumBy(shares, 'amount') + (getBalances(view, expense.teamId).get(memberId) ?? 0);
-  const [firstShare] = shares;
-  return firstShare?.expense.id === expense.id && credit > 0 ? firstShare.amount - credit : null;
+  const isPartlyCovered = share === shares[0] && share.status === 'unpaid' && credit > 0;
+  return { status: share.status, remainingAmount: isPartlyCovered ? share.amount - credit : null };
 }

@@ -1,6 +1,12 @@
 import { getMonth } from '@/core/dates';
 import type { RecordView } from '@/core/records/memoryDatabase';
-import { compareNewestFirst, defineSortedList, defineTotals } from '@/core/records/projections';
+import {
+  compareNewestFirst,
+  compareText,
+  defineSortedList,
+  defineTotals,
+  findInsertionIndex,
+} from '@/core/records/projections';
 import type { Settlement } from '@/core/settlements/records';
 import { listInvolvedMemberIds, type Expense } from './records';
 
@@ -30,6 +36,14 @@ const activeSettlementsByDate = defineSortedList(
 export const groupSpendingByMonth = defineTotals('expense', 'teamId', (expense, addToTotal) => {
   if (expense.deletedAt === null) addToTotal(getMonth(expense.date), expense.groupAmount);
 });
+
+export function listExpensesInMonth(view: RecordView<'expense'>, teamId: string, month: string): Expense[] {
+  const expenses = view.project(expensesByDate, teamId);
+  const findIndex = (date: string): number =>
+    findInsertionIndex<{ date: string }>(expenses, { date }, (a, b) => compareText(b.date, a.date));
+  // As text, these two bounds enclose every date of the month.
+  return expenses.slice(findIndex(`${month}-31`), findIndex(month));
+}
 
 /** A group's expenses and payments, newest first. The two lists are merged only as far as they are read. */
 export function getLedgerEntries(view: RecordView<'expense' | 'settlement'>, teamId: string): Iterable<LedgerEntry> {

@@ -1,8 +1,7 @@
-import type { Expense } from '@/core/expenses/records';
+import { listExpensesInMonth } from '@/core/expenses/ledger';
 import type { RecordView } from '@/core/records/memoryDatabase';
-import type { Projection, Totals } from '@/core/records/projections';
+import { addToTotals, type Totals } from '@/core/records/projections';
 import { createBreakdown, NO_CATEGORY_ID, type Breakdown } from './breakdown';
-import { accumulateByMonth, type AddAmount, type GetMonthTotals } from './monthlyTotals';
 
 /** A group's expenses less refunds in one month. Both maps are keyed by membership id and add up to `total`. */
 export interface GroupSpending extends Breakdown {
@@ -10,31 +9,18 @@ export interface GroupSpending extends Breakdown {
   shares: Totals;
 }
 
-type GroupSeries = 'categories' | 'paidAmounts' | 'shares';
-
-function addExpense(expense: Expense, addAmount: AddAmount<GroupSeries>): void {
-  const { teamId, date, categoryId, groupAmount, deletedAt } = expense;
-  if (deletedAt !== null) return;
-  addAmount('categories', teamId, date, categoryId ?? NO_CATEGORY_ID, groupAmount);
-  for (const { memberId, amount } of expense.paidAmounts) addAmount('paidAmounts', teamId, date, memberId, amount);
-  for (const { memberId, amount } of expense.shares) addAmount('shares', teamId, date, memberId, amount);
-}
-
-const groupTotals: Projection<'expense', GetMonthTotals<GroupSeries>> = {
-  type: 'expense',
-  field: 'teamId',
-  createAccumulator: (expenses) => accumulateByMonth(expenses, addExpense),
-};
-
 export function computeGroupSpending(
   view: RecordView<'expense' | 'category'>,
   teamId: string,
   month: string
 ): GroupSpending {
-  const getTotals = view.project(groupTotals, teamId);
-  return {
-    ...createBreakdown(view, [getTotals('categories', teamId, month)], month),
-    paidAmounts: getTotals('paidAmounts', teamId, month),
-    shares: getTotals('shares', teamId, month),
-  };
+  const categories = new Map<string, number>();
+  const paidAmounts = new Map<string, number>();
+  const shares = new Map<string, number>();
+  for (const expense of listExpensesInMonth(view, teamId, month)) {
+    addToTotals(categories, expense.categoryId ?? NO_CATEGORY_ID, expense.groupAmount);
+    for (const { memberId, amount } of expense.paidAmounts) addToTotals(paidAmounts, memberId, amount);
+    for (const { memberId, amount } of expense.shares) addToTotals(shares, memberId, amount);
+  }
+  return { ...createBreakdown(view, [categories], month), paidAmounts, shares };
 }

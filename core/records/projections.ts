@@ -49,7 +49,8 @@ export function defineTotals<Type extends RecordType>(
   };
 }
 
-function findInsertionIndex<Value>(
+/** Returns the index of the first item that does not sort before `value`. */
+export function findInsertionIndex<Value>(
   sorted: readonly Value[],
   value: Value,
   compare: (a: Value, b: Value) => number

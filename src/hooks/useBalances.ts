@@ -3,8 +3,7 @@ import { getBalances, type Balances } from '@/core/balances/balances';
 import { explainBalance, type BalanceExplanation } from '@/core/balances/explainBalance';
 import { getPaymentPlan, type PlanLine } from '@/core/balances/plan';
 import {
-  findPartialRemainder,
-  getShareStatus,
+  getShareState,
   listOutstandingShares,
   type OutstandingShare,
   type ShareStatus,
@@ -50,12 +49,10 @@ interface ShareSettlement {
 export function useShareSettlement(expense: Expense, memberId: string): ShareSettlement {
   const view = useRecordView('team', 'membership', 'expense', 'settlement');
   return useMemo(() => {
-    const status = getShareStatus(view, expense, memberId);
-    if (status !== 'unpaid') return { status, suggestedPayment: null, remainingAmount: null };
+    const state = getShareState(view, expense, memberId);
     return {
-      status,
-      suggestedPayment: suggestSharePayment(view, expense, memberId),
-      remainingAmount: findPartialRemainder(view, expense, memberId),
+      ...state,
+      suggestedPayment: state.status === 'unpaid' ? suggestSharePayment(view, expense, memberId) : null,
     };
   }, [view, expense, memberId]);
 }

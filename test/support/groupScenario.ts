@@ -1,6 +1,6 @@
 import { getBalances } from '@/core/balances/balances';
 import { getPaymentPlan } from '@/core/balances/plan';
-import { getShareStatus } from '@/core/balances/shareStatus';
+import { getShareState } from '@/core/balances/shareStatus';
 import { addExpense, addPayment, createGroup } from './groups';
 import { MemoryServer } from './memoryServer';
 
@@ -33,7 +33,8 @@ export async function createGroupScenario(names = ['A', 'B', 'C'], { nameOnly = 
       Object.fromEntries([...getBalances(view, group.id)].map(([memberId, amount]) => [getName(memberId), amount])),
     getPlan: () =>
       getPaymentPlan(view, group.id).map(({ fromId, toId, amount }) => [getName(fromId), getName(toId), amount]),
-    getShareStatus: (expenseId, name) => getShareStatus(view, view.get('expense', expenseId), group.memberIds[name]),
+    getShareStatus: (expenseId, name) =>
+      getShareState(view, view.get('expense', expenseId), group.memberIds[name]).status,
     listNotificationTypes: (name) => view.list('notification', 'userId', users[name].id).map(({ type }) => type),
   };
 }

@@ -20,6 +20,9 @@ interface ScreenListProps<Item>
 // By default FlashList anchors the scroll position to the first row, which would hide a row added above it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// By default FlashList fills the first screen two rows at a time, with a layout pass after each pair.
+const INITIAL_BATCH = { initialDrawBatchSize: 12 };
+
 const getItemKey = ({ id }: { id: string }): string => id;
 
 /** A virtualized list that fills a `Screen`. Item components are recycled, so they must not keep state. */
@@ -53,6 +56,7 @@ export function ScreenList<Item extends { id: string }>({
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...KEYBOARD_SCROLL_PROPS}
+      overrideProps={INITIAL_BATCH}
       onEndReachedThreshold={2}
       {...listProps}
     />
