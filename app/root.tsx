@@ -6,7 +6,8 @@ import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useState, type ReactNode } from 'react';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ThemeProvider } from '@/src/components/ui';
@@ -22,6 +23,8 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+void preventAutoHideAsync();
+
 function createQueryClient(): QueryClient {
   // By default TanStack Query pauses a call while offline. The user is better served by an immediate error.
   return new QueryClient({
@@ -36,7 +39,15 @@ function RuntimeProviders({ dependencies }: { dependencies: AppDependencies }): 
   const runtime = useAppRuntimeLifecycle(dependencies);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [queryClient] = useState(createQueryClient);
-  if (!runtime || !(areFontsLoaded || fontError)) return null;
+  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+    // Also on unmount, so that the splash screen never covers the error boundary's message.
+    return hideSplashScreen;
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={queryClient}>

@@ -1,5 +1,5 @@
 import { useLinkingURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AuthNavigator } from '@/app/auth/auth-navigator';
 import { FirstSyncScreen } from '@/app/auth/first-sync';
 import { ProfileSetupScreen } from '@/app/auth/profile-setup';
@@ -36,10 +36,22 @@ function SignedInApp(props: SignedInProps): ReactNode {
   );
 }
 
+/** The link that opened the app, until the user who followed it signs out. */
+function usePendingLink(userId: string | undefined): string | null {
+  const url = useLinkingURL();
+  const [previousUserId, setPreviousUserId] = useState(userId);
+  const [usedUrl, setUsedUrl] = useState<string | null>(null);
+  if (userId !== previousUserId) {
+    setPreviousUserId(userId);
+    if (previousUserId) setUsedUrl(url);
+  }
+  return url === usedUrl ? null : url;
+}
+
 /** Chooses between sign-in and the app. It holds the link that opened the app until the user has signed in. */
 export function SessionRouter(): ReactNode {
   const { userId } = useSessionStatus();
-  const linkUrl = useLinkingURL();
+  const linkUrl = usePendingLink(userId);
   if (userId) return <SignedInApp key={userId} userId={userId} linkUrl={linkUrl} />;
   return <AuthNavigator hasInvitation={linkUrl?.includes(INVITE_LINK_PATH) ?? false} />;
 }

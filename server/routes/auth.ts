@@ -36,7 +36,8 @@ export function registerSignInRoutes(api: Api, { database, mailer }: ServerConte
     async ({ body: { email }, ip }, reply) => {
       await consumeAttempt(database, CODES_PER_IP, ip);
       await consumeAttempt(database, CODES_PER_EMAIL, email);
-      await mailer.sendMail(email, createSignInCodeMail(await issueSignInCode(database, email)));
+      const hasAccount = (await findUserIdByEmail(database, email)) !== undefined;
+      await mailer.sendMail(email, createSignInCodeMail(await issueSignInCode(database, email), hasAccount));
       return reply.code(202).send({});
     }
   );
