@@ -11,7 +11,7 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 export type Connection = Pool | PoolClient;
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 // Releases the locks of a process that lost its network connection in mid-transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
@@ -64,14 +64,16 @@ export async function queryPrepared<Row extends QueryResultRow>(
   return (await connection.query<Row>({ name: getStatementName(text), text, values })).rows;
 }
 
+/** `firstStatement` is sent together with BEGIN, which saves a round trip. */
 export async function runTransaction<Result>(
   database: Database,
   mode: 'read write' | 'isolation level repeatable read read only',
-  work: (client: PoolClient) => Promise<Result>
+  work: (client: PoolClient) => Promise<Result>,
+  firstStatement = ''
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    await client.query(`begin ${mode}`);
+    await client.query(`begin ${mode}; ${firstStatement}`);
     const result = await work(client);
     await client.query('commit');
     client.release();

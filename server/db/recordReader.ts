@@ -21,7 +21,9 @@ export function createRecordReader(connection: Connection): RecordReader {
   return {
     async getMany<Type extends RecordType>(type: Type, ids: readonly string[]) {
       const uncachedIds = ids.filter((id) => !recordCache.has(getRecordKey(type, id)));
-      if (uncachedIds.length > 0) await selectRecords(type, 'id = any($1::uuid[])', uncachedIds);
+      // PostgreSQL reuses the plan of an equality, but plans an array comparison on every call.
+      if (uncachedIds.length === 1) await selectRecords(type, 'id = $1', uncachedIds[0]);
+      if (uncachedIds.length > 1) await selectRecords(type, 'id = any($1::uuid[])', uncachedIds);
       return ids.flatMap((id) => {
         const key = getRecordKey(type, id);
         const record = recordCache.get(key);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { PoolClient } from 'pg';
+import { escapeLiteral, type PoolClient } from 'pg';
 import { createCommandContext, type CommandContext, type CommandEnvironment } from '@/core/commands/context';
 import { ChangeSet, type StagedChange } from '@/core/records/changeSet';
 import { getRecordScope } from '@/core/records/registry';
 import { computeFeedEntries } from '@/core/sync/feedEntries';
-import { queryPrepared, runTransaction, wrapConnection, type Database, type Queryable } from '@/server/db/client';
+import { runTransaction, wrapConnection, type Database, type Queryable } from '@/server/db/client';
 import { stampFeedEntries } from '@/server/db/feed';
 import { createRecordReader } from '@/server/db/recordReader';
 import { writeChanges } from '@/server/db/recordWriter';
@@ -26,7 +26,9 @@ class MissingLockError extends Error {
   }
 }
 
-const LOCK_SCOPES_SQL = 'select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest($1::text[]) as scope(id)';
+function createLockSql(scopeIds: readonly string[]): string {
+  return scopeIds.map((id) => `select pg_advisory_xact_lock(hashtextextended(${escapeLiteral(id)}, 0));`).join('');
+}
 
 function listWrittenScopeIds(changes: readonly StagedChange[]): string[] {
   const scopeIds = changes.flatMap(({ type, previous, record }) => {
@@ -49,23 +51,25 @@ export async function runWriteTransaction<Result>(
 ): Promise<Result> {
   const { actorId, scopeIds = [] } = options;
   const lockedIds = [...new Set([actorId, ...scopeIds])].sort();
+
+  async function runAndStore(client: PoolClient): Promise<Result> {
+    const reader = createRecordReader(client);
+    const records = new ChangeSet(reader);
+    const result = await work({ records, actorId, now: options.now ?? Date.now(), isAuthoritative: true }, client);
+
+    const changes = records.listChanges();
+    const unlockedIds = listWrittenScopeIds(changes).filter((id) => !lockedIds.includes(id));
+    if (unlockedIds.length > 0) throw new MissingLockError(unlockedIds);
+
+    const feedEntries = await computeFeedEntries(reader, records);
+    await writeChanges(client, changes);
+    await options.afterWrite?.(wrapConnection(client));
+    await stampFeedEntries(client, feedEntries);
+    return result;
+  }
+
   try {
-    return await runTransaction(database, 'read write', async (client) => {
-      await queryPrepared(client, LOCK_SCOPES_SQL, [lockedIds]);
-      const reader = createRecordReader(client);
-      const records = new ChangeSet(reader);
-      const result = await work({ records, actorId, now: options.now ?? Date.now(), isAuthoritative: true }, client);
-
-      const changes = records.listChanges();
-      const unlockedIds = listWrittenScopeIds(changes).filter((id) => !lockedIds.includes(id));
-      if (unlockedIds.length > 0) throw new MissingLockError(unlockedIds);
-
-      const feedEntries = await computeFeedEntries(reader, records);
-      await writeChanges(client, changes);
-      await options.afterWrite?.(wrapConnection(client));
-      await stampFeedEntries(client, feedEntries);
-      return result;
-    });
+    return await runTransaction(database, 'read write', runAndStore, createLockSql(lockedIds));
   } catch (error) {
     if (!(error instanceof MissingLockError)) throw error;
     return runWriteTransaction(database, { ...options, scopeIds: [...lockedIds, ...error.scopeIds] }, work);
