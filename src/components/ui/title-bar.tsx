@@ -55,7 +55,8 @@ export function TitleBar({
 
   return (
     <View
-      style={{ paddingTop: top, overflow: 'hidden' }}
+      // The overlap hides the seam that a fractional pixel ratio leaves between the two parts of the gradient.
+      style={{ paddingTop: top, overflow: 'hidden', marginBottom: isHero ? -SIZE.hairline : 0 }}
       onLayout={isHero ? ({ nativeEvent }) => onHeightChange(nativeEvent.layout.height) : undefined}
     >
       {isHero && <Gradient style={{ position: 'absolute', top: 0, left: 0, right: 0, bottom: -SIZE.heroOverlap }} />}
