@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamList } from '@/src/components/business/TeamList';
 import { NewTeamSheet } from '@/src/components/business/TeamSheet';
-import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
-import { useAppNavigation } from '@/src/hooks/useAppNavigation';
+import { JoinLinkRow } from '@/src/components/groups/TeamLinkRows';
+import { FloatingButton, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useBusinessTeams } from '@/src/hooks/useBusiness';
 
 export function TeamsScreen(): ReactNode {
-  const { t } = useTranslation(['business', 'groups']);
-  const { openScreen } = useAppNavigation();
+  const { t } = useTranslation('business');
   const hasTeams = useBusinessTeams().length > 0;
   return (
     <Screen
@@ -20,14 +19,7 @@ export function TeamsScreen(): ReactNode {
       <ScreenScroll>
         <TeamList />
         <RowGroup>
-          <ListRow
-            icon="key-outline"
-            tone="neutral"
-            title={t('groups:join.title')}
-            subtitle={t('groups:join.description')}
-            hasChevron
-            onPress={() => openScreen('Join')}
-          />
+          <JoinLinkRow />
         </RowGroup>
       </ScreenScroll>
     </Screen>

@@ -4,6 +4,7 @@ import { hasRole } from '@/core/teams/access';
 import { getCurrentDefaultSplit } from '@/core/teams/defaultSplit';
 import { TEAM_ICONS } from '@/src/components/groups/groupAppearance';
 import { DefaultSplitSheet, EditGroupSheet } from '@/src/components/groups/GroupSettingsSheets';
+import { CategoriesLinkRow, MembersLinkRow } from '@/src/components/groups/TeamLinkRows';
 import {
   confirmAction,
   ListRow,
@@ -21,7 +22,7 @@ import { useTeam } from '@/src/hooks/useTeam';
 import { joinDetails } from '@/src/utils/format';
 
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactNode {
-  const { t } = useTranslation(['groups', 'members', 'categories', 'expenses', 'recurrences', 'exports']);
+  const { t } = useTranslation(['groups', 'expenses', 'recurrences', 'exports']);
   const { openScreen } = useAppNavigation();
   const { tryCommand } = useCommand();
   const { teamId } = route.params;
@@ -58,13 +59,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
             hasChevron={canManage}
             onPress={canManage ? () => showOverlay(<EditGroupSheet group={group} />) : undefined}
           />
-          <ListRow
-            icon="people-outline"
-            title={t('members:title')}
-            subtitle={t('memberCount', { count: currentMembers.length })}
-            hasChevron
-            onPress={() => openScreen('Members', { teamId })}
-          />
+          <MembersLinkRow teamId={teamId} subtitle={t('memberCount', { count: currentMembers.length })} />
         </RowGroup>
         <RowGroup>
           <ListRow
@@ -82,13 +77,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
             hasChevron={canManage}
             onPress={canManage ? () => showOverlay(<DefaultSplitSheet group={group} />) : undefined}
           />
-          <ListRow
-            icon="pricetags-outline"
-            tone="positive"
-            title={t('categories:title')}
-            hasChevron
-            onPress={() => openScreen('Categories', { teamId })}
-          />
+          <CategoriesLinkRow teamId={teamId} />
           <ListRow
             icon="repeat-outline"
             tone="positive"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupList } from '@/src/components/groups/GroupList';
 import { NewGroupSheet } from '@/src/components/groups/NewGroupSheet';
+import { JoinLinkRow } from '@/src/components/groups/TeamLinkRows';
 import { ReceivedInviteRow } from '@/src/components/members/ReceivedInviteRow';
 import { FloatingButton, ListRow, RowGroup, Screen, ScreenScroll, showOverlay } from '@/src/components/ui';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
@@ -27,14 +28,7 @@ export function GroupsScreen(): ReactNode {
           {invites.map((invite) => (
             <ReceivedInviteRow key={invite.memberId} invite={invite} />
           ))}
-          <ListRow
-            icon="key-outline"
-            tone="neutral"
-            title={t('join.title')}
-            subtitle={t('join.description')}
-            hasChevron
-            onPress={() => openScreen('Join')}
-          />
+          <JoinLinkRow />
           <ListRow
             icon="download-outline"
             tone="neutral"
